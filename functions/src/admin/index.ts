@@ -1,0 +1,3 @@
+import { reviewAccounts } from './reviewAccounts';
+
+export const adminCallables = { reviewAccounts };

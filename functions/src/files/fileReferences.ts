@@ -1,0 +1,37 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+import { FieldValue, type Firestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
+
+import { parseOptionalDocument } from '@domain/documents';
+
+import { deleteFile, type FileMetadata, fileMetadataSchema } from './fileStore';
+import { createError } from '../shared/errors';
+
+/** Returns the metadata of a complete file that was uploaded for `parent`; otherwise throws. */
+export async function requireUploadedFile(
+  db: Firestore,
+  transaction: Transaction,
+  path: string,
+  { purpose, parentId }: Pick<FileMetadata, 'purpose' | 'parentId'>,
+): Promise<FileMetadata> {
+  const file = parseOptionalDocument(fileMetadataSchema, await transaction.get(db.doc(path)));
+  if (!file?.isComplete || file.purpose !== purpose || file.parentId !== parentId) {
+    const message = `No uploaded file matches: path=${path}, purpose=${purpose}, parentId=${parentId}`;
+    throw createError('failed-precondition', 'fileMissing', message);
+  }
+  return file;
+}
+
+export function markFileReferenced(db: Firestore, transaction: Transaction, path: string): void {
+  transaction.update(db.doc(path), { unreferencedSince: null });
+}
+
+export function markFileUnreferenced(db: Firestore, transaction: Transaction, path: string): void {
+  transaction.update(db.doc(path), { unreferencedSince: FieldValue.serverTimestamp() });
+}
+
+/** Deletes each file, complete or not, that no document has referenced for 7 days. */
+export async function deleteUnreferencedFiles(db: Firestore): Promise<void> {
+  const cutoff = Timestamp.fromMillis(Date.now() - millisecondsInWeek);
+  const snapshot = await db.collection('files').where('unreferencedSince', '<', cutoff).get();
+  for (const file of snapshot.docs) await deleteFile(db, file.ref.path);
+}

@@ -1,0 +1,32 @@
+import { createTransport } from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 8000;
+
+/** A plain-text mail, so that no user text is ever interpreted as markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** `getSettings` is a function because a secret has no value until a request runs. */
+export function createSmtpMailer(getSettings: () => { url: string; from: string }): Mailer {
+  return {
+    async send(mail) {
+      const { url, from } = getSettings();
+      // Query parameters of `url` override these options.
+      const transport = createTransport({
+        url,
+        requireTLS: true,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      });
+      await transport.sendMail({ ...mail, from });
+    },
+  };
+}
