@@ -1,0 +1,21 @@
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { encryptedStorage } from '@/shared/storage/encryptedStorage';
+
+import { firestorePushReceiver } from './firestorePushReceiver';
+import { nativeCalendar } from './nativeCalendar';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeFiles } from './nativeFiles';
+import { nativeKeyStore } from './nativeKeyStore';
+import { nativeNotifications } from './nativeNotifications';
+import type { Adapters } from './types';
+
+export const nativeAdapters: Omit<Adapters, 'crashReporter'> = {
+  authPersistence: getReactNativePersistence(encryptedStorage),
+  calendar: nativeCalendar,
+  files: nativeFiles,
+  keyStore: nativeKeyStore,
+  notifications: nativeNotifications,
+  pushGateway: firestorePushReceiver,
+  DateTimePicker: NativeDateTimePicker,
+};

@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
+import { useStore } from 'zustand';
+
+import { getAccountSignal } from '../accountScope';
+import { createPersistedStore } from '../storage';
+import type { ListResource } from './usePagedSubscription';
+
+interface ListCacheOptions<T> {
+  name: string;
+  version: number;
+  itemSchema: z.ZodType<T>;
+  maxItemCount: number;
+}
+
+/** Creates the device's copy of a list, shown at start-up and offline. */
+export function createListCache<T>({
+  name,
+  version,
+  itemSchema,
+  maxItemCount,
+}: ListCacheOptions<T>) {
+  return createPersistedStore({
+    name,
+    version,
+    schema: z.object({
+      items: z.array(itemSchema).readonly().optional(),
+      syncedAt: z.number().optional(),
+    }),
+    initialState: {},
+    limitState: (state) => ({ ...state, items: state.items?.slice(0, maxItemCount) }),
+  });
+}
+
+/** Mirrors `resource` into `cache`, and returns the cached items until the server answers. */
+export function useCachedList<T>(
+  cache: ReturnType<typeof createListCache<T>>,
+  resource: ListResource<T>,
+): ListResource<T> & { syncedAt: number | undefined } {
+  const { items, syncedAt } = useStore(cache);
+  const [accountSignal] = useState(getAccountSignal);
+  const { data } = resource;
+
+  useEffect(() => {
+    if (data && !accountSignal.aborted) cache.setState({ items: data, syncedAt: Date.now() });
+  }, [cache, data, accountSignal]);
+
+  return { ...resource, data: data ?? items, syncedAt };
+}

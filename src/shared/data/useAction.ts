@@ -1,0 +1,24 @@
+import { useRef, useState } from 'react';
+
+import { showError } from '../feedback';
+
+/** Runs a user's asynchronous action: one call at a time, with a toast when it fails. */
+export function useAction<Args extends unknown[]>(action: (...args: Args) => Promise<unknown>) {
+  const [isRunning, setIsRunning] = useState(false);
+  // The ref blocks a second tap that arrives before the next render.
+  const isRunningRef = useRef(false);
+
+  function runAction(...args: Args): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsRunning(true);
+    void action(...args)
+      .catch(showError)
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return { run: runAction, isRunning };
+}

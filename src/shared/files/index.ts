@@ -1,0 +1,3 @@
+export { formatFileSize } from './formatFileSize';
+export { pickImage, pickPdf } from './pickers';
+export { getFileUrl, openRemoteFile, uploadFile } from './transfer';

@@ -1,0 +1,10 @@
+export { DateTimeField } from './DateTimeField';
+export { FieldMessage } from './FieldMessage';
+export { FormBirthDateField } from './FormBirthDateField';
+export { FormContent } from './FormContent';
+export { FormField } from './FormField';
+export { FormPasswordField } from './FormPasswordField';
+export { FormTextField } from './FormTextField';
+export { useAppForm } from './useAppForm';
+export type { ControlledFieldProps } from './FormField';
+export type { FormTextFieldProps } from './FormTextField';

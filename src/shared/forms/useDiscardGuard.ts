@@ -1,0 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { confirmDiscard, useDetailPane } from '../ui';
+
+/** Asks before the screen, or the detail pane, closes with unsaved changes. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  const setHasUnsavedChanges = useDetailPane()?.setHasUnsavedChanges;
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    confirmDiscard(() => navigation.dispatch(data.action)),
+  );
+
+  useEffect(() => {
+    setHasUnsavedChanges?.(hasUnsavedChanges);
+    return () => setHasUnsavedChanges?.(false);
+  }, [setHasUnsavedChanges, hasUnsavedChanges]);
+}

@@ -1,0 +1,3 @@
+export { getDeviceTimeZone, useDateFormat } from './dateFormat';
+export { i18n } from './i18n';
+export { LANGUAGE_NAMES, useLocale } from './locale';

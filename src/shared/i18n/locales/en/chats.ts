@@ -1,0 +1,1 @@
+export const chats = { errors: { editWindowExpired: 'A message can be edited for 24 hours.' } };

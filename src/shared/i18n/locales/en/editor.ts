@@ -1,0 +1,1 @@
+export const editor = { errors: { eventEndBeforeStart: 'The event must end after it starts' } };

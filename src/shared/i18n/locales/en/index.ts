@@ -1,0 +1,13 @@
+export { admin } from './admin';
+export { auth } from './auth';
+export { chats } from './chats';
+export { common } from './common';
+export { contacts } from './contacts';
+export { editor } from './editor';
+export { feed } from './feed';
+export { greetings } from './greetings';
+export { notifications } from './notifications';
+export { profile } from './profile';
+export { questions } from './questions';
+export { requests } from './requests';
+export { services } from './services';

@@ -1,0 +1,3 @@
+export const questions = {
+  errors: { questionAlreadyAnswered: 'This question already has an answer.' },
+};

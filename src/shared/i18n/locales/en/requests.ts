@@ -1,0 +1,3 @@
+export const requests = {
+  errors: { rejectionCommentRequired: 'Explain why the request is rejected' },
+};

@@ -1,0 +1,4 @@
+import type { notifications as english } from '../en/notifications';
+import type { RussianTranslation } from '../types';
+
+export const notifications: RussianTranslation<typeof english> = {};

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { localeSchema } from '@domain/employees';
+
+import { createPersistedStore } from './storage';
+
+export const themePreferenceSchema = z.enum(['system', 'light', 'dark']);
+
+/** The choices that belong to the device and survive sign-out. A null locale follows the device. */
+export const usePreferencesStore = createPersistedStore({
+  name: 'preferences',
+  version: 1,
+  scope: 'device',
+  schema: z.object({ locale: localeSchema.nullable(), theme: themePreferenceSchema }),
+  initialState: { locale: null, theme: 'system' },
+});

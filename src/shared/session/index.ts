@@ -1,0 +1,17 @@
+export { changePassword, signInWithCodeToken, signInWithPassword, signOut } from './sessionActions';
+export { startSessionListener, useIdTokenStore } from './sessionListener';
+export {
+  getCurrentUserId,
+  getSessionStatus,
+  useCurrentEmployee,
+  useHasRole,
+  useSessionStore,
+} from './sessionStore';
+export { useTokenMaintenance } from './useTokenMaintenance';
+export {
+  updatePrivateProfile,
+  useAccountDocumentsSync,
+  useCompany,
+  usePrivateProfile,
+} from './accountDocuments';
+export type { SessionStatus } from './sessionStore';
