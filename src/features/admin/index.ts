@@ -1,0 +1,3 @@
+export { AdministrationRow } from './components/AdministrationRow';
+
+export const adminScreens = {};

@@ -1,0 +1,21 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField, type FormTextFieldProps } from '@/shared/forms';
+
+export function EmailField<Values extends FieldValues>(
+  props: Omit<FormTextFieldProps<Values>, 'label'>,
+) {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t('auth.email')}
+      keyboardType="email-address"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}

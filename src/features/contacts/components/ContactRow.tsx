@@ -1,0 +1,65 @@
+import { memo } from 'react';
+
+import { useTheme } from '@/shared/theme';
+import { Avatar, ListRow, SelectionMark, TextSpan } from '@/shared/ui';
+
+import { type SearchQuery, splitByMatches } from '../search/searchQuery';
+import type { Contact } from '../store/directoryStore';
+
+function HighlightedText({ text, query = [] }: { text: string; query?: SearchQuery }) {
+  const backgroundColor = useTheme().tints.amber.fill;
+  return splitByMatches(text, query).map((segment, index) =>
+    segment.isMatch ? (
+      <TextSpan key={index} color="amber" style={{ backgroundColor }}>
+        {segment.text}
+      </TextSpan>
+    ) : (
+      segment.text
+    ),
+  );
+}
+
+export function ContactAvatar({ contact, size }: { contact: Contact | undefined; size?: number }) {
+  return (
+    <Avatar
+      id={contact?.id ?? ''}
+      name={contact?.fullName ?? ''}
+      photoUrl={contact?.photoUrl}
+      size={size}
+    />
+  );
+}
+
+interface ContactRowProps {
+  contact: Contact;
+  query?: SearchQuery;
+  /** Marks the row whose detail a split view shows. */
+  isSelected?: boolean;
+  /** When defined, the row is a checkbox. */
+  isChecked?: boolean;
+  onPress: (employeeId: string) => void;
+}
+
+export const ContactRow = memo(function ContactRow({
+  contact,
+  query,
+  isSelected,
+  isChecked,
+  onPress,
+}: ContactRowProps) {
+  const isCheckbox = isChecked !== undefined;
+  return (
+    <ListRow
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      leading={<ContactAvatar contact={contact} />}
+      title={<HighlightedText text={contact.fullName} query={query} />}
+      subtitle={
+        <HighlightedText text={`${contact.position} · ${contact.department}`} query={query} />
+      }
+      trailing={isCheckbox ? <SelectionMark isSelected={isChecked} /> : undefined}
+      isSelected={isSelected}
+      onPress={() => onPress(contact.id)}
+    />
+  );
+});

@@ -1,0 +1,3 @@
+export { Screen as HomeScreen } from '@/shared/ui';
+
+export const feedScreens = {};

@@ -1,0 +1,3 @@
+export { Screen as ProfileScreen } from '@/shared/ui';
+
+export const profileScreens = {};

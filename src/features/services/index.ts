@@ -1,0 +1,1 @@
+export { Screen as ServicesScreen } from '@/shared/ui';
