@@ -1,0 +1,20 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+
+import type { Adapters } from '@/adapters/types';
+import { initializeServices } from '@/shared/services';
+
+import { type BackendAddress, PORTS } from './emulators';
+
+export function connectToEmulators(
+  { host, projectId, firestorePort, functionsUrl }: BackendAddress,
+  adapters: Adapters,
+): void {
+  const { auth, db } = initializeServices({
+    firebaseOptions: { apiKey: 'emulator', projectId },
+    functionsUrl,
+    adapters,
+  });
+  connectAuthEmulator(auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(db, host, firestorePort);
+}

@@ -1,0 +1,18 @@
+import type { AdminServices } from '../adminServices';
+import { seedChats } from './chats';
+import { seedConfig } from './config';
+import { seedEmployees } from './employees';
+import { seedGreetings } from './greetings';
+import { seedPosts } from './posts';
+import { seedQuestions } from './questions';
+import { seedRequests } from './requests';
+
+/** Fills an empty database with a fictional company, dated relative to now. */
+export async function seedCompany(services: AdminServices): Promise<void> {
+  await Promise.all([seedConfig(services), seedEmployees(services)]);
+  await Promise.all(
+    [seedChats, seedGreetings, seedPosts, seedQuestions, seedRequests].map((seedFeature) =>
+      seedFeature(services),
+    ),
+  );
+}

@@ -1,0 +1,5 @@
+import { db, loadRules, resetBackend } from './backend';
+
+beforeAll(loadRules);
+beforeEach(resetBackend);
+afterAll(() => db.terminate());
