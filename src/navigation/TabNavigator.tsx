@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ChatListScreen } from '@/features/chats';
 import { ContactListScreen } from '@/features/contacts';
 import { HomeScreen } from '@/features/feed';
+import { usePushNotifications } from '@/features/notifications';
 import { ProfileScreen } from '@/features/profile';
 import { ServicesScreen } from '@/features/services';
 import type { TabRoutes } from '@/shared/routes';
@@ -14,6 +15,9 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator() {
   const isWide = useIsWide();
+  // Here, not in MainNavigator: opening a tapped notification needs the stack's navigation object.
+  usePushNotifications(() => undefined);
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}

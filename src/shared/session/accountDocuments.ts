@@ -23,7 +23,7 @@ const useAccountDocumentsStore = createPersistedStore({
 
 type PrivateProfileChanges = {
   [Field in Exclude<keyof PrivateProfile, 'birthDate'>]?: PrivateProfile[Field] | FieldValue;
-};
+} & { 'quietHours.timeZone'?: string };
 
 function getPrivateProfileRef() {
   return getDocumentRef(`employees/${getCurrentUserId()}/private/profile`);

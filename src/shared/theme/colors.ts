@@ -6,6 +6,7 @@ const brandColors = {
   onPrimary: '#FFFFFF',
   /** A control's fill on the header gradient. */
   onPrimaryFill: 'rgba(0, 0, 0, 0.22)',
+  onPrimaryMark: '#FCD34D',
   onPrimaryRing: 'rgba(255, 255, 255, 0.35)',
   onPrimaryPattern: 'rgba(255, 255, 255, 0.07)',
   backdrop: 'rgba(8, 12, 20, 0.55)',

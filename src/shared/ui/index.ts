@@ -40,6 +40,7 @@ export { Sheet } from './overlays/Sheet';
 export { ToastHost } from './overlays/ToastHost';
 
 export { Banner, OfflineBanner } from './states/Banner';
+export type { BannerProps } from './states/Banner';
 export { EmptyState, ErrorState, NoMatchesState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
 export { ProgressBar } from './states/ProgressBar';

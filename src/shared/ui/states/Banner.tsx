@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Touchable } from '../controls/Touchable';
 
-interface BannerProps {
+export interface BannerProps {
   icon: IconName;
   tint: TintName;
   title: string;
