@@ -141,6 +141,114 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.fromId) || isOwner(resource.data.toId);
     }
 
+    match /chats/{chatId} {
+      function isMember() {
+        return isEmployee()
+          && exists(/databases/$(database)/documents/chats/$(chatId)/members/$(request.auth.uid));
+      }
+
+      allow read: if isEmployee() && request.auth.uid in resource.data.memberIds;
+
+      match /members/{employeeId} {
+        allow read: if isMember();
+        allow update: if isOwner(employeeId)
+          && changesOnly(['lastReadAt'])
+          && request.resource.data.lastReadAt >= resource.data.lastReadAt
+          && request.resource.data.lastReadAt <= request.time;
+      }
+
+      match /messages/{messageId} {
+        // size() counts UTF-16 units; the replacement makes it count code points.
+        function isText(value, maxLength) {
+          return value is string && value.replace('(?s).', 'x').size() <= maxLength;
+        }
+
+        function isMessageId(value) {
+          return value.matches('[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}');
+        }
+
+        function isValidPhoto(attachment) {
+          return hasExactFields(attachment, ['kind', 'name', 'contentType', 'width', 'height'])
+            && attachment.kind == 'photo'
+            && attachment.width is int && attachment.width > 0
+            && attachment.height is int && attachment.height > 0;
+        }
+
+        function isValidDocument(attachment, file) {
+          return hasExactFields(attachment, ['kind', 'name', 'contentType', 'sizeBytes'])
+            && attachment.kind == 'document'
+            && attachment.sizeBytes == file.sizeBytes;
+        }
+
+        // The file has the id of its message.
+        function isValidAttachment(attachment) {
+          let file = get(/databases/$(database)/documents/files/$(messageId)).data;
+          return file.isComplete
+            && file.purpose == 'attachment'
+            && file.parentId == chatId
+            && file.uploaderId == request.auth.uid
+            && attachment.contentType == file.contentType
+            && isText(attachment.name, 255)
+            && (file.contentType == 'application/pdf'
+              ? isValidDocument(attachment, file)
+              : isValidPhoto(attachment));
+        }
+
+        function hasValidText(message) {
+          return isText(message.text, 4000)
+            && (message.text.trim() != '' || message.attachment != null)
+            && isIdList(message.mentionIds, 200);
+        }
+
+        function isValidNewMessage(message) {
+          return hasExactFields(message, ['senderId', 'text', 'attachment', 'replyToId', 'mentionIds',
+              'reactions', 'event', 'deleted', 'editedAt', 'createdAt', 'updatedAt'])
+            && isMessageId(messageId)
+            && hasValidText(message)
+            && (message.attachment == null || isValidAttachment(message.attachment))
+            && (message.replyToId == null || isMessageId(message.replyToId))
+            && message.reactions == {}
+            && message.deleted == false
+            && message.editedAt == null
+            && message.createdAt == request.time;
+        }
+
+        function isValidEdit(message) {
+          return changesOnly(['text', 'mentionIds', 'editedAt', 'updatedAt'])
+            && !message.deleted
+            && hasValidText(message)
+            && message.editedAt == request.time
+            && request.time < message.createdAt + duration.value(24, 'h');
+        }
+
+        function isValidDeletion(message) {
+          return message == {
+            'senderId': resource.data.senderId, 'text': '', 'attachment': null, 'replyToId': null,
+            'mentionIds': [], 'reactions': {}, 'event': resource.data.event, 'deleted': true,
+            'editedAt': null, 'createdAt': resource.data.createdAt, 'updatedAt': request.time
+          };
+        }
+
+        function isWriteBySender(message) {
+          return isMember()
+            && message.senderId == request.auth.uid
+            && message.event == null
+            && message.updatedAt == request.time;
+        }
+
+        allow read: if isMember();
+        allow create: if isWriteBySender(request.resource.data)
+          && isValidNewMessage(request.resource.data);
+        allow update: if isWriteBySender(request.resource.data)
+          && (isValidEdit(request.resource.data) || isValidDeletion(request.resource.data));
+      }
+    }
+
+    // The collection-group query for an employee's own memberships.
+    match /{chatPath=**}/members/{employeeId} {
+      allow list: if isOwner(resource.data.employeeId);
+    }
+
     match /deviceTokens/{deviceTokenId} {
       allow read, delete: if isOwner(resource.data.employeeId);
     }
