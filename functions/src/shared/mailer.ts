@@ -18,10 +18,10 @@ export function createSmtpMailer(getSettings: () => { url: string; from: string 
   return {
     async send(mail) {
       const { url, from } = getSettings();
-      // Query parameters of `url` override these options.
+
       const transport = createTransport({
         url,
-        requireTLS: true,
+        requireTLS: new URL(url).searchParams.get('requireTLS') !== 'false',
         connectionTimeout: SMTP_TIMEOUT_MS,
         greetingTimeout: SMTP_TIMEOUT_MS,
         socketTimeout: SMTP_TIMEOUT_MS,
