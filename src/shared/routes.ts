@@ -30,6 +30,7 @@ export type MainRoutes = {
   Greet: { employeeId: string };
   Greetings: undefined;
   EditorConsole: undefined;
+  EditorPost: { postId: string };
   /** `kind` creates a post; `postId` edits one. */
   PostForm: { kind: 'news' | 'event' } | { postId: string };
   PostResponses: { postId: string };

@@ -26,14 +26,16 @@ interface FormContentProps extends PropsWithChildren {
   hasUnsavedChanges: boolean;
   /** The main buttons, pinned above the keyboard. */
   footer: ReactNode;
+  /** Runs when the user agrees to leave without saving. */
+  onDiscard?: () => void;
 }
 
 /** The body of a form screen: it keeps the focused field above the keyboard and the footer. */
-export function FormContent({ hasUnsavedChanges, footer, children }: FormContentProps) {
+export function FormContent({ hasUnsavedChanges, footer, onDiscard, children }: FormContentProps) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  useDiscardGuard(hasUnsavedChanges);
+  useDiscardGuard(hasUnsavedChanges, onDiscard);
 
   const scrollToField = useCallback((field: View) => {
     if (!contentRef.current) return;

@@ -4,12 +4,15 @@ import { useEffect } from 'react';
 import { confirmDiscard, useDetailPane } from '../ui';
 
 /** Asks before the screen, or the detail pane, closes with unsaved changes. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
   const setHasUnsavedChanges = useDetailPane()?.setHasUnsavedChanges;
 
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
-    confirmDiscard(() => navigation.dispatch(data.action)),
+    confirmDiscard(() => {
+      onDiscard?.();
+      navigation.dispatch(data.action);
+    }),
   );
 
   useEffect(() => {

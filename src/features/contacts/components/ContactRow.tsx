@@ -1,23 +1,10 @@
 import { memo } from 'react';
 
-import { useTheme } from '@/shared/theme';
-import { Avatar, ListRow, SelectionMark, TextSpan } from '@/shared/ui';
+import { Avatar, ListRow, SelectionMark } from '@/shared/ui';
 
-import { type SearchQuery, splitByMatches } from '../search/searchQuery';
+import type { SearchQuery } from '../search/searchQuery';
 import type { Contact } from '../store/directoryStore';
-
-function HighlightedText({ text, query = [] }: { text: string; query?: SearchQuery }) {
-  const backgroundColor = useTheme().tints.amber.fill;
-  return splitByMatches(text, query).map((segment, index) =>
-    segment.isMatch ? (
-      <TextSpan key={index} color="amber" style={{ backgroundColor }}>
-        {segment.text}
-      </TextSpan>
-    ) : (
-      segment.text
-    ),
-  );
-}
+import { HighlightedText } from './HighlightedText';
 
 export function ContactAvatar({ contact, size }: { contact: Contact | undefined; size?: number }) {
   return (
