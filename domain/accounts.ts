@@ -14,6 +14,7 @@ export type AccountErrorReason =
   | 'mailFailed'
   | 'passwordTooShort'
   | 'credentialsIncorrect'
+  | 'passwordIncorrect'
   | 'recentSignInRequired';
 
 export const CODE_LENGTH = 6;

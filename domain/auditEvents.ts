@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roleSchema } from './employees';
+import { grantableRoleSchema } from './admin';
 import { instantSchema } from './instants';
 
 /** `auditEvents/{id}`. It holds ids only, so deleting an account leaves no personal data here. */
@@ -20,7 +20,7 @@ export const auditEventSchema = z.object({
   ]),
   actorId: z.string(),
   employeeId: z.string().nullable(),
-  role: roleSchema.nullable(),
+  role: grantableRoleSchema.nullable(),
   createdAt: instantSchema,
 });
 export type AuditEvent = z.infer<typeof auditEventSchema>;

@@ -7,6 +7,7 @@ export type FieldErrorReason =
   | 'tooLong'
   | 'emailInvalid'
   | 'phoneInvalid'
+  | 'phoneHasExtension'
   | 'dateInvalid'
   | 'dateAmbiguous'
   | 'birthDateOutOfRange';

@@ -3,7 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { getSessionStatus, useSessionStore, useTokenMaintenance } from '@/shared/session';
+import {
+  getSessionStatus,
+  usePasswordChangeStore,
+  useSessionStore,
+  useTokenMaintenance,
+} from '@/shared/session';
 import { createStyles, useTheme } from '@/shared/theme';
 
 import { AuthNavigator } from './AuthNavigator';
@@ -13,7 +18,7 @@ export function RootNavigator() {
   const { name: themeName, colors } = useTheme();
   const styles = useStyles();
   const status = useSessionStore((state) => getSessionStatus(state.session));
-  const authTime = useSessionStore((state) => state.session?.claims.auth_time);
+  const passwordChangeCount = usePasswordChangeStore((state) => state.completedCount);
   useTokenMaintenance();
 
   const navigationTheme = useMemo(() => {
@@ -26,7 +31,7 @@ export function RootNavigator() {
       <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
       {/* The key restarts every listener after a password change: a denied listener never recovers. */}
       <NavigationContainer
-        key={authTime}
+        key={`${status}-${passwordChangeCount}`}
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       >

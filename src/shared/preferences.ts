@@ -11,6 +11,11 @@ export const usePreferencesStore = createPersistedStore({
   name: 'preferences',
   version: 1,
   scope: 'device',
-  schema: z.object({ locale: localeSchema.nullable(), theme: themePreferenceSchema }),
-  initialState: { locale: null, theme: 'system' },
+  schema: z.object({
+    locale: localeSchema.nullable(),
+    /** The user chose `locale` here, and the employee document does not have it yet. */
+    isLocaleUnsaved: z.boolean(),
+    theme: themePreferenceSchema,
+  }),
+  initialState: { locale: null, isLocaleUnsaved: false, theme: 'system' },
 });

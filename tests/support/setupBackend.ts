@@ -1,5 +1,6 @@
-import { db, loadRules, resetBackend } from './backend';
+import './silenceDebugLogs';
+
+import { loadRules, resetBackend } from './backend';
 
 beforeAll(loadRules);
 beforeEach(resetBackend);
-afterAll(() => db.terminate());

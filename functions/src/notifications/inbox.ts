@@ -5,20 +5,21 @@ import type { NotificationContent } from '@domain/notifications';
 
 import { getEmployeeRef } from '../shared/employees';
 
-/**
- * Writes the inbox document in the transaction of the change that it reports. The inbox holds one
- * document per target, so a request's newest status replaces the previous one.
- */
+/** The inbox holds one document per target, so a request's newest status replaces the previous one. */
+export function getInboxNotificationRef(db: Firestore, recipientId: string, targetId: string) {
+  return getEmployeeRef(db, recipientId)
+    .collection('notifications')
+    .doc(deriveId('notification', targetId));
+}
+
+/** Writes the inbox document in the transaction of the change that it reports. */
 export function addInboxNotification(
   db: Firestore,
   transaction: Transaction,
   recipientId: string,
   content: NotificationContent,
 ): void {
-  const notificationRef = getEmployeeRef(db, recipientId)
-    .collection('notifications')
-    .doc(deriveId('notification', content.targetId));
-  transaction.set(notificationRef, {
+  transaction.set(getInboxNotificationRef(db, recipientId, content.targetId), {
     ...content,
     createdAt: FieldValue.serverTimestamp(),
     readAt: null,

@@ -1,7 +1,7 @@
 import { registerDevice } from './registerDevice';
 
 export { deleteDeviceTokens } from './deviceTokens';
-export { addInboxNotification } from './inbox';
+export { addInboxNotification, getInboxNotificationRef } from './inbox';
 export { sendNotification } from './sendNotification';
 
 export const notificationCallables = { registerDevice };

@@ -5,6 +5,7 @@ export { ContactSummary } from './components/ContactSummary';
 export { HighlightedText } from './components/HighlightedText';
 export { getContact, useActiveContacts, useContact, useContactLookup } from './hooks/useContacts';
 export { useContactSearch } from './hooks/useContactSearch';
+export { useDeactivatedContacts } from './hooks/useDeactivatedContacts';
 export { useDirectorySync } from './hooks/useDirectorySync';
 export { matchesQuery, parseQuery } from './search/searchQuery';
 export type { SearchQuery } from './search/searchQuery';

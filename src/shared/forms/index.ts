@@ -8,3 +8,4 @@ export { FormTextField } from './FormTextField';
 export { useAppForm } from './useAppForm';
 export type { ControlledFieldProps } from './FormField';
 export type { FormTextFieldProps } from './FormTextField';
+export { SaveFormContent, useSaveForm } from './SaveForm';

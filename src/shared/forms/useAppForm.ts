@@ -7,7 +7,7 @@ import type { ErrorReason } from '@domain/errors';
 import { useAction } from '../data';
 import { getErrorReason } from '../errors';
 
-interface AppFormOptions<Input extends FieldValues, Output> {
+export interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   /** The server's refusals that belong under a field. Any other failure is a toast. */

@@ -1,3 +1,3 @@
 export { getDeviceTimeZone, useDateFormat } from './dateFormat';
 export { i18n } from './i18n';
-export { LANGUAGE_NAMES, useLocale } from './locale';
+export { LANGUAGE_NAMES, setLocale, useLocale } from './locale';

@@ -12,3 +12,7 @@ usePreferencesStore.subscribe(({ locale }, previous) => {
 export function useLocale(): Locale {
   return usePreferencesStore((state) => state.locale ?? deviceLocale);
 }
+
+export function setLocale(locale: Locale): void {
+  usePreferencesStore.setState({ locale, isLocaleUnsaved: true });
+}

@@ -1,4 +1,10 @@
-export { changePassword, signInWithCodeToken, signInWithPassword, signOut } from './sessionActions';
+export {
+  changePassword,
+  signInWithCodeToken,
+  signInWithPassword,
+  signOut,
+  usePasswordChangeStore,
+} from './sessionActions';
 export { startSessionListener, useIdTokenStore } from './sessionListener';
 export {
   getCurrentUserId,

@@ -7,8 +7,11 @@ import { runRequest } from '../network';
 import { getServices } from '../services';
 import { type Session, useSessionStore } from './sessionStore';
 
-/** While this device changes the password, its own revoked token must not sign it out. */
-export const usePasswordChangeStore = create(() => ({ isInProgress: false }));
+export const usePasswordChangeStore = create(() => ({
+  /** While this device changes the password, its own revoked token must not sign it out. */
+  isInProgress: false,
+  completedCount: 0,
+}));
 
 function waitForSession(isExpected: (session: Session) => boolean): Promise<void> {
   return new Promise((resolve) => {
@@ -52,6 +55,7 @@ export async function changePassword<Input extends { password: string }>(
   try {
     const { email } = await callFunction(input);
     await signInWithPassword({ email, password: input.password });
+    usePasswordChangeStore.setState((state) => ({ completedCount: state.completedCount + 1 }));
   } finally {
     usePasswordChangeStore.setState({ isInProgress: false });
   }

@@ -9,6 +9,7 @@ import { reportError } from '../errors';
 import { getDocumentRef, subscribeToDocument, type Unsubscribe } from '../firebase';
 import { usePreferencesStore } from '../preferences';
 import { getServices } from '../services';
+import { signOut } from './sessionActions';
 import { getSessionStatus, type Session, useSessionStore } from './sessionStore';
 
 /** `idToken` is undefined until Firebase Auth has loaded, and null when it has no valid token. */
@@ -20,13 +21,18 @@ export function startSessionListener(): Unsubscribe {
   let latestLoadId = 0;
 
   function handleEmployee(user: User, token: Omit<Session, 'employee'>, employee: Employee | null) {
+    if (employee?.deleted) {
+      signOut().catch(reportError);
+      return;
+    }
     const previous = useSessionStore.getState().session;
     if (employee?.deactivated && getSessionStatus(previous) === 'active') {
       // Clearing closes every listener, this one included, so the session is loaded again.
       clearAccountData().catch(reportError);
       loadSession(user).catch(reportError);
     }
-    if (employee && employee.locale !== previous?.employee?.locale) {
+    const { locale, isLocaleUnsaved } = usePreferencesStore.getState();
+    if (employee && employee.locale !== locale && !isLocaleUnsaved) {
       usePreferencesStore.setState({ locale: employee.locale });
     }
     useSessionStore.setState({ session: { ...token, employee } });

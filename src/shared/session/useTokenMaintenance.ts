@@ -28,7 +28,6 @@ function startTokenRefresh(): () => void {
 
 /** Reads the claims from Auth: after a new sign-in, the session's are stale until its next snapshot. */
 async function signOutIfRevoked(employee: Employee): Promise<void> {
-  if (employee.deleted) return signOut();
   const tokenResult = await getServices().auth.currentUser?.getIdTokenResult();
   if (!tokenResult || !isTokenRevoked(accessClaimsSchema.parse(tokenResult.claims), employee))
     return;

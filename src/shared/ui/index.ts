@@ -14,6 +14,7 @@ export { Text, TextSpan } from './content/Text';
 export { useImageSource } from './content/useImageSource';
 
 export { Button } from './controls/Button';
+export { ButtonRow } from './controls/ButtonRow';
 export { FilterChips } from './controls/FilterChips';
 export { IconButton } from './controls/IconButton';
 export { RadioGroup, SelectionMark } from './controls/RadioGroup';
@@ -23,12 +24,15 @@ export { SwitchRow } from './controls/SwitchRow';
 export { Tabs } from './controls/Tabs';
 export { TextInput } from './controls/TextInput';
 export { Touchable } from './controls/Touchable';
+export type { ChoiceProps } from './controls/types';
 
 export { BrandHeader, BrandSheet } from './layout/BrandHeader';
+export { BrandScreen } from './layout/BrandScreen';
 export { Footer } from './layout/Footer';
 export { Header } from './layout/Header';
 export { columnStyle, useBottomInset, useIsWide } from './layout/layoutHooks';
 export { Screen, ScrollContent } from './layout/Screen';
+export type { SplitSelection } from './layout/splitSelection';
 export { SplitView } from './layout/SplitView';
 export { useDetailPane, useGoBack, useSplitSelection } from './layout/splitSelection';
 

@@ -36,9 +36,15 @@ beforeAll(async () => {
   connectToEmulators(functionsServer.address, testAdapters);
 });
 
-beforeEach(() => {
-  // Snapshots from the emulator update state at any time, so no act() call can enclose them.
+/** Snapshots from the emulator update state at any time, so no act() call can enclose them. */
+function disableActWarnings() {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+}
+
+beforeAll(disableActWarnings);
+afterAll(disableActWarnings);
+
+beforeEach(() => {
   unavailableFunctions.clear();
   resetDevice();
   setOnline(true);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { LANGUAGE_NAMES, useLocale } from '@/shared/i18n';
-import { usePreferencesStore } from '@/shared/preferences';
+import { LANGUAGE_NAMES, setLocale, useLocale } from '@/shared/i18n';
 import { createStyles, radius, size, spacing } from '@/shared/theme';
 import { Icon, Logo, Text, Touchable } from '@/shared/ui';
 
@@ -20,7 +19,7 @@ export function WelcomeHeader() {
       <Touchable
         aria-label={t('auth.switchLanguage')}
         style={styles.languageSwitch}
-        onPress={() => usePreferencesStore.setState({ locale: locale === 'ru' ? 'en' : 'ru' })}
+        onPress={() => setLocale(locale === 'ru' ? 'en' : 'ru')}
       >
         <Icon name="globe-outline" color="onPrimary" />
         <Text variant="label" color="onPrimary">

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/shared/routes';
 import { useCurrentEmployee } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { Button, openLink } from '@/shared/ui';
+import { Button, ButtonRow, openLink } from '@/shared/ui';
 import { getDirectChatId } from '@domain/chats';
 
 import type { Contact } from '../store/directoryStore';
@@ -23,32 +23,27 @@ export function ContactActions({ contact }: { contact: Contact }) {
         icon="chatbubble"
         onPress={() => navigation.navigate('Chat', { chatId, peerId: contact.id })}
       />
-      <View style={styles.row}>
+      <ButtonRow>
         {contact.phone !== null && (
-          <View style={styles.cell}>
-            <Button
-              label={t('contacts.card.call')}
-              icon="call"
-              variant="secondary"
-              onPress={() => openLink(`tel:${contact.phone}`)}
-            />
-          </View>
-        )}
-        <View style={styles.cell}>
           <Button
-            label={t('contacts.card.sendEmail')}
-            icon="mail"
+            label={t('contacts.card.call')}
+            icon="call"
             variant="secondary"
-            onPress={() => openLink(`mailto:${contact.email}`)}
+            onPress={() => openLink(`tel:${contact.phone}`)}
           />
-        </View>
-      </View>
+        )}
+
+        <Button
+          label={t('contacts.card.sendEmail')}
+          icon="mail"
+          variant="secondary"
+          onPress={() => openLink(`mailto:${contact.email}`)}
+        />
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1 },
 });

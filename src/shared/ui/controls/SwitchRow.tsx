@@ -1,19 +1,21 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { ANIMATION_DURATION_MS, createStyles, radius, spacing } from '../../theme';
+import { ANIMATION_DURATION_MS, createStyles, radius, spacing, useTheme } from '../../theme';
 import { ListRow, type ListRowProps } from '../content/ListRow';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'disabled'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   value: boolean;
+  isLoading?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so it is one touch target and one screen reader element. */
-export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, isLoading = false, onChange, ...rowProps }: SwitchRowProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -26,9 +28,13 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       role="switch"
       aria-checked={value}
+      aria-busy={isLoading}
+      disabled={isLoading}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+          <Animated.View style={[styles.thumb, thumbStyle]}>
+            {isLoading && <ActivityIndicator aria-hidden color={colors.primary} />}
+          </Animated.View>
         </View>
       }
       onPress={() => onChange(!value)}
@@ -45,6 +51,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   checkedTrack: { backgroundColor: colors.primary },
   thumb: {
+    justifyContent: 'center',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radius.full,

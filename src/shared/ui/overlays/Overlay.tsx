@@ -5,6 +5,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 import { useBackButton } from './useBackButton';
+import { addAccountCleanupTask } from '../../accountScope';
 import { ANIMATION_DURATION_MS, createStyles } from '../../theme';
 
 const useOverlayStore = create(() => ({ overlays: new Map<string, ReactNode>() }));
@@ -14,6 +15,9 @@ function updateOverlays(update: (overlays: Map<string, ReactNode>) => void): voi
   update(overlays);
   useOverlayStore.setState({ overlays });
 }
+
+// An overlay unmounts one render after its screen, and must not render without a session.
+addAccountCleanupTask(() => updateOverlays((overlays) => overlays.clear()));
 
 /**
  * Draws the open overlays above `children`. They are views, not native modals: iOS presents one

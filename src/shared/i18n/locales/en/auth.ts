@@ -75,6 +75,7 @@ export const auth = {
     mailFailed: 'We could not send the mail. Try again in a moment.',
     passwordTooShort: `Use at least ${PASSWORD_MIN_LENGTH} characters`,
     credentialsIncorrect: 'Wrong e-mail or password',
+    passwordIncorrect: 'Wrong password',
     recentSignInRequired: 'This took too long. Sign out and start again.',
   },
 };

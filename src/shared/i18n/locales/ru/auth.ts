@@ -76,6 +76,7 @@ export const auth: RussianTranslation<typeof english> = {
     mailFailed: 'Не удалось отправить письмо. Попробуйте чуть позже.',
     passwordTooShort: `Нужно не меньше ${PASSWORD_MIN_LENGTH} символов`,
     credentialsIncorrect: 'Неверная почта или пароль',
+    passwordIncorrect: 'Неверный пароль',
     recentSignInRequired: 'Прошло слишком много времени. Выйдите и начните заново.',
   },
 };

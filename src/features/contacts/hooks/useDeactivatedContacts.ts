@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import type { ListResource } from '@/shared/data';
+
+import { type Contact, useDirectoryStore } from '../store/directoryStore';
+import { useDirectorySyncStore } from './useDirectorySync';
+
+/** Former employees who can be reactivated: a deleted account, whose name is empty, is not listed. */
+export function useDeactivatedContacts(): ListResource<Contact> {
+  const { contactsById, isComplete } = useDirectoryStore();
+  const contacts = useMemo(
+    () =>
+      Object.values(contactsById).filter(
+        ({ deactivated, fullName }) => deactivated && fullName !== '',
+      ),
+    [contactsById],
+  );
+  return { ...useDirectorySyncStore(), data: isComplete ? contacts : undefined };
+}
