@@ -1,4 +1,5 @@
 import type { AdminServices } from '../adminServices';
+import { seedAuditEvents } from './auditEvents';
 import { seedChats } from './chats';
 import { seedConfig } from './config';
 import { seedEmployees } from './employees';
@@ -11,8 +12,8 @@ import { seedRequests } from './requests';
 export async function seedCompany(services: AdminServices): Promise<void> {
   await Promise.all([seedConfig(services), seedEmployees(services)]);
   await Promise.all(
-    [seedChats, seedGreetings, seedPosts, seedQuestions, seedRequests].map((seedFeature) =>
-      seedFeature(services),
+    [seedAuditEvents, seedChats, seedGreetings, seedPosts, seedQuestions, seedRequests].map(
+      (seedFeature) => seedFeature(services),
     ),
   );
 }

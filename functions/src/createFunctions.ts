@@ -5,6 +5,7 @@ import { createFileFunctions } from './files';
 import { greetingCallables } from './greetings';
 import { notificationCallables } from './notifications';
 import { createPostFunctions, postCallables } from './posts';
+import { profileCallables } from './profile';
 import { questionCallables } from './questions';
 import { requestCallables } from './requests';
 import { createCallableFunctions } from './shared/callable';
@@ -17,6 +18,7 @@ export const callables = {
   ...greetingCallables,
   ...notificationCallables,
   ...postCallables,
+  ...profileCallables,
   ...questionCallables,
   ...requestCallables,
 };

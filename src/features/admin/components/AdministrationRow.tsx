@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/shared/routes';
 import { CountRow, IconBox } from '@/shared/ui';
 
-import { countPendingAccounts } from '../api/adminApi';
+import { countPendingAccounts } from '../api/employeesApi';
 
 export function AdministrationRow() {
   const { t } = useTranslation();
