@@ -1,1 +1,11 @@
-export const questionCallables = {};
+import { answerQuestion } from './answerQuestion';
+import { countUnansweredQuestions, getQuestion, listQuestions } from './questionInbox';
+import { sendQuestion } from './sendQuestion';
+
+export const questionCallables = {
+  answerQuestion,
+  countUnansweredQuestions,
+  getQuestion,
+  listQuestions,
+  sendQuestion,
+};

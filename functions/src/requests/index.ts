@@ -1,1 +1,5 @@
-export const requestCallables = {};
+import { cancelRequest } from './cancelRequest';
+import { submitRequest } from './submitRequest';
+import { updateRequest } from './updateRequest';
+
+export const requestCallables = { cancelRequest, submitRequest, updateRequest };
