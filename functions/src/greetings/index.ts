@@ -1,1 +1,3 @@
-export const greetingCallables = {};
+import { sendGreeting } from './sendGreeting';
+
+export const greetingCallables = { sendGreeting };
