@@ -3,12 +3,24 @@ import { Platform } from 'react-native';
 
 import type { CalendarAdapter } from './types';
 
-async function findWritableCalendar(): Promise<Calendar.ExpoCalendar | undefined> {
-  if (Platform.OS === 'ios') return Calendar.getDefaultCalendarSync();
+/** With write-only access, iOS exposes only its default calendar. It throws when there is none. */
+function findIosCalendar(): Calendar.ExpoCalendar | undefined {
+  try {
+    return Calendar.getDefaultCalendarSync();
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_DEFAULT_CALENDAR_NOT_FOUND') return undefined;
+    throw error;
+  }
+}
+
+async function findAndroidCalendar(): Promise<Calendar.ExpoCalendar | undefined> {
   const calendars = (await Calendar.getCalendars()).filter(
     (calendar) => calendar.allowsModifications,
   );
-  return calendars.find((calendar) => calendar.isPrimary) ?? calendars[0];
+  const visibleCalendars = calendars.filter((calendar) => calendar.isVisible);
+  return (
+    visibleCalendars.find((calendar) => calendar.isPrimary) ?? visibleCalendars[0] ?? calendars[0]
+  );
 }
 
 export const nativeCalendar: CalendarAdapter = {
@@ -17,7 +29,7 @@ export const nativeCalendar: CalendarAdapter = {
     const permission = await Calendar.requestCalendarPermissions(isWriteOnly);
     if (!permission.granted) return 'permissionDenied';
 
-    const calendar = await findWritableCalendar();
+    const calendar = Platform.OS === 'ios' ? findIosCalendar() : await findAndroidCalendar();
     if (!calendar) return 'noWritableCalendar';
     await calendar.createEvent(entry);
     return 'added';

@@ -1,3 +1,8 @@
-export { Screen as HomeScreen } from '@/shared/ui';
+import { PostScreen } from './screens/PostScreen';
 
-export const feedScreens = {};
+export { COVER_ASPECT_RATIO } from './components/cards/NewsCard';
+export { PostArticle } from './components/detail/PostArticle';
+export { usePost } from './hooks/usePosts';
+export { HomeScreen } from './screens/HomeScreen';
+
+export const feedScreens = { Post: PostScreen };

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { type Contact, ContactAvatar } from '@/features/contacts';
+import { useAppNavigation } from '@/shared/routes';
+import { useCurrentEmployee } from '@/shared/session';
+import { spacing } from '@/shared/theme';
+import { Card, Icon, Section, Text } from '@/shared/ui';
+
+import { useBirthdayContacts } from '../hooks/useBirthdayContacts';
+import { useSentGreetings } from '../hooks/useGreetings';
+
+const ACTION_APPEARANCE = {
+  greet: { icon: 'gift', color: 'accent' },
+  sent: { icon: 'checkmark-circle', color: 'muted' },
+  own: { icon: 'heart', color: 'pink' },
+} as const;
+
+function BirthdayCard({ contact, isGreeted }: { contact: Contact; isGreeted: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOwnBirthday = useCurrentEmployee().id === contact.id;
+  const colleagueAction = isGreeted ? 'sent' : 'greet';
+  const action = isOwnBirthday ? 'own' : colleagueAction;
+  const { icon, color } = ACTION_APPEARANCE[action];
+
+  function handlePress() {
+    if (isOwnBirthday) navigation.navigate('Greetings');
+    else navigation.navigate('Greet', { employeeId: contact.id });
+  }
+
+  return (
+    <Card padding="sm" style={styles.card} onPress={handlePress}>
+      <ContactAvatar contact={contact} size={44} />
+      <View>
+        <Text variant="label">{contact.fullName}</Text>
+        <View style={styles.action}>
+          <Icon name={icon} size={14} color={color} />
+          <Text variant="meta" color={color}>
+            {t(`greetings.birthdays.${action}`)}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+/** Renders nothing on a day without birthdays. */
+export function BirthdayStrip() {
+  const { t } = useTranslation();
+  const contacts = useBirthdayContacts();
+  const sentGreetings = useSentGreetings();
+  if (contacts.length === 0) return null;
+
+  return (
+    <Section title={t('greetings.birthdays.title')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroll}
+        contentContainerStyle={styles.cards}
+      >
+        {contacts.map((contact) => (
+          <BirthdayCard
+            key={contact.id}
+            contact={contact}
+            isGreeted={sentGreetings.some(({ toId }) => toId === contact.id)}
+          />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { marginHorizontal: -spacing.lg, marginBottom: spacing.lg },
+  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
