@@ -1,1 +1,1 @@
-export { Screen as ServicesScreen } from '@/shared/ui';
+export { ServicesScreen } from './screens/ServicesScreen';

@@ -1,0 +1,41 @@
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { type Resource, useCachedList, usePagedSubscription, useSubscription } from '@/shared/data';
+import { useCurrentEmployee } from '@/shared/session';
+import type { RequestEvent, ServiceRequest } from '@domain/requests';
+
+import {
+  subscribeToEmployeeRequests,
+  subscribeToRequest,
+  subscribeToRequestEvents,
+} from '../api/requestsApi';
+import { ownRequestsCache } from '../store/ownRequestsCache';
+
+export function useEmployeeRequests(employeeId: string) {
+  return usePagedSubscription<ServiceRequest>(
+    useCallback(
+      (limitCount, observer) => subscribeToEmployeeRequests(employeeId, limitCount, observer),
+      [employeeId],
+    ),
+  );
+}
+
+export function useOwnRequests() {
+  return useCachedList(ownRequestsCache, useEmployeeRequests(useCurrentEmployee().id));
+}
+
+/** An own request comes from the device's copy until the server answers. */
+export function useRequest(requestId: string): Resource<ServiceRequest | null> {
+  const cachedRequest = useStore(ownRequestsCache).items?.find(({ id }) => id === requestId);
+  const { data = cachedRequest, ...resource } = useSubscription<ServiceRequest | null>(
+    useCallback((observer) => subscribeToRequest(requestId, observer), [requestId]),
+  );
+  return { ...resource, data };
+}
+
+export function useRequestEvents(requestId: string) {
+  return useSubscription<RequestEvent[]>(
+    useCallback((observer) => subscribeToRequestEvents(requestId, observer), [requestId]),
+  );
+}
