@@ -69,10 +69,10 @@ export function subscribeToDocument<T>(
 }
 
 interface QueryChanges<T> {
-  /** The added and modified documents by id. The first emission has the whole result. */
+  /** The added and modified documents by path. The first emission has the whole result. */
   changedItems: Map<string, T>;
-  /** Returns the ids of the whole result, in the query's order. */
-  getIds: () => string[];
+  /** Returns the paths of the whole result, in the query's order. */
+  getPaths: () => string[];
 }
 
 /**
@@ -92,10 +92,10 @@ export function subscribeToQueryChanges<T>(
 
       const changedItems = new Map<string, T>();
       for (const { type, doc } of pendingChanges.splice(0)) {
-        if (type === 'removed') changedItems.delete(doc.id);
-        else changedItems.set(doc.id, parseDocument(schema, withEstimatedTimestamps(doc)));
+        if (type === 'removed') changedItems.delete(doc.ref.path);
+        else changedItems.set(doc.ref.path, parseDocument(schema, withEstimatedTimestamps(doc)));
       }
-      next({ changedItems, getIds: () => snapshot.docs.map((document) => document.id) });
+      next({ changedItems, getPaths: () => snapshot.docs.map((document) => document.ref.path) });
     },
     error,
   });
@@ -107,16 +107,16 @@ export function subscribeToQuery<T>(
   schema: z.ZodType<T>,
   { next, error }: Observer<T[]>,
 ): Unsubscribe {
-  let itemsById = new Map<string, T>();
+  let itemsByPath = new Map<string, T>();
   return subscribeToQueryChanges(query, schema, {
-    next({ changedItems, getIds }) {
-      const previousItems = itemsById;
-      itemsById = new Map();
-      for (const id of getIds()) {
-        const item = changedItems.get(id) ?? previousItems.get(id);
-        if (item) itemsById.set(id, item);
+    next({ changedItems, getPaths }) {
+      const previousItems = itemsByPath;
+      itemsByPath = new Map();
+      for (const path of getPaths()) {
+        const item = changedItems.get(path) ?? previousItems.get(path);
+        if (item) itemsByPath.set(path, item);
       }
-      next([...itemsById.values()]);
+      next([...itemsByPath.values()]);
     },
     error,
   });
