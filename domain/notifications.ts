@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Locale } from './employees';
 import { instantSchema } from './instants';
+import type { RequestStatus } from './requests';
 
 const notificationTypeSchema = z.enum([
   'chatMessage',
@@ -15,6 +16,13 @@ const notificationTypeSchema = z.enum([
   'accountApproved',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
+
+export const REQUEST_NOTIFICATION_TYPES: Partial<Record<RequestStatus, NotificationType>> = {
+  in_progress: 'requestInProgress',
+  ready: 'requestReady',
+  rejected: 'requestRejected',
+  cancelled: 'requestCancelled',
+};
 
 const notificationContentSchema = z.object({
   type: notificationTypeSchema,

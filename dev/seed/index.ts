@@ -4,6 +4,7 @@ import { seedChats } from './chats';
 import { seedConfig } from './config';
 import { seedEmployees } from './employees';
 import { seedGreetings } from './greetings';
+import { seedNotifications } from './notifications';
 import { seedPosts } from './posts';
 import { seedQuestions } from './questions';
 import { seedRequests } from './requests';
@@ -16,4 +17,5 @@ export async function seedCompany(services: AdminServices): Promise<void> {
       (seedFeature) => seedFeature(services),
     ),
   );
+  await seedNotifications(services);
 }

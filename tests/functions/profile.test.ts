@@ -53,7 +53,7 @@ describe('deleteAccount', () => {
   it('leaves a tombstone without personal data', async () => {
     const employee = await createTestEmployee({ phone: '+79001234567' });
 
-    await callFunction(deleteAccount, employee, {});
+    await callFunction(deleteAccount, employee, null);
 
     const tombstone = await readDocument(`employees/${employee.id}`);
     expect(tombstone).toMatchObject({ approved: true, deactivated: true, deleted: true });
@@ -68,7 +68,7 @@ describe('deleteAccount', () => {
     await db.collection('greetings').add({ fromId: employee.id, toId: 'colleague' });
     await db.collection('greetings').add({ fromId: 'colleague', toId: employee.id });
 
-    await callFunction(deleteAccount, employee, {});
+    await callFunction(deleteAccount, employee, null);
 
     const collections = await Promise.all(
       [`employees/${employee.id}/private`, 'accounts', 'files', 'greetings'].map(readCollection),
@@ -79,14 +79,14 @@ describe('deleteAccount', () => {
   it('deletes the Auth user', async () => {
     const employee = await createTestEmployee();
 
-    await callFunction(deleteAccount, employee, {});
+    await callFunction(deleteAccount, employee, null);
 
     await expect(auth.getUser(employee.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });
 
   it('rejects the last admin', async () => {
     await expect(
-      callFunction(deleteAccount, await createTestEmployee({ role: 'admin' }), {}),
+      callFunction(deleteAccount, await createTestEmployee({ role: 'admin' }), null),
     ).rejects.toMatchObject(matchReason('lastAdmin'));
   });
 
@@ -98,7 +98,7 @@ describe('deleteAccount', () => {
       auth_time: Date.now() / 1000 - 3600,
     };
 
-    await expect(deleteAccount.run(services, token, {})).rejects.toMatchObject(
+    await expect(deleteAccount.run(services, token, null)).rejects.toMatchObject(
       matchReason('recentSignInRequired'),
     );
   });

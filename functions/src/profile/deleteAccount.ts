@@ -50,7 +50,7 @@ async function deletePhotos(db: Firestore, employeeId: string): Promise<void> {
 
 /** Erases the caller's personal data. HR requests, questions and sent messages stay, without a name. */
 export const deleteAccount = defineCallable(
-  { role: 'employee', schema: z.object({}) },
+  { role: 'employee', schema: z.null() },
   async (context) => {
     const { db, auth, caller, token } = context;
     assertRecentSignIn(token);

@@ -51,3 +51,4 @@ export { ProgressBar } from './states/ProgressBar';
 export { ResourceList } from './states/ResourceList';
 export { ResourceView } from './states/ResourceView';
 export { Skeleton, SkeletonBlock, SkeletonRows } from './states/Skeleton';
+export { SuccessState } from './states/SuccessState';

@@ -36,13 +36,11 @@ beforeAll(async () => {
   connectToEmulators(functionsServer.address, testAdapters);
 });
 
-/** Snapshots from the emulator update state at any time, so no act() call can enclose them. */
-function disableActWarnings() {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-}
-
-beforeAll(disableActWarnings);
-afterAll(disableActWarnings);
+// Snapshots from the emulator update state at any time, so no act() call can enclose them.
+const logError = console.error;
+console.error = (...args: unknown[]) => {
+  if (!String(args[0]).includes('not wrapped in act')) logError(...args);
+};
 
 beforeEach(() => {
   unavailableFunctions.clear();
