@@ -19,6 +19,8 @@ export const attachmentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('document'), ...fileFields, sizeBytes: z.number() }),
 ]);
 export type Attachment = z.infer<typeof attachmentSchema>;
+export type PhotoAttachment = Extract<Attachment, { kind: 'photo' }>;
+export type DocumentAttachment = Extract<Attachment, { kind: 'document' }>;
 
 const groupEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['created', 'renamed']), title: z.string() }),

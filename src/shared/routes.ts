@@ -18,7 +18,8 @@ export type AuthRoutes = {
 export type TabRoutes = {
   Home: undefined;
   Services: undefined;
-  Chats: undefined;
+  /** The parameters select a chat in the split view. */
+  Chats: MainRoutes['Chat'] | undefined;
   Contacts: undefined;
   Profile: undefined;
 };

@@ -1,9 +1,19 @@
-export { Screen as ChatListScreen } from '@/shared/ui';
+import { AddMembersScreen } from './screens/AddMembersScreen';
+import { ChatScreen } from './screens/ChatScreen';
+import { GroupInfoScreen } from './screens/GroupInfoScreen';
+import { NewChatScreen } from './screens/NewChatScreen';
+import { NewGroupScreen } from './screens/NewGroupScreen';
 
-export function useChatSync(): void {}
+export { useChatSync } from './hooks/useChatSync';
+export { getOpenChatId } from './hooks/useOpenChat';
+export { useTotalUnreadCount } from './hooks/useUnreadCount';
+export { getUnsentMessageCount } from './queue/messageQueue';
+export { ChatListScreen } from './screens/ChatListScreen';
 
-export function useTotalUnreadCount(): number {
-  return 0;
-}
-
-export const chatScreens = {};
+export const chatScreens = {
+  Chat: ChatScreen,
+  NewChat: NewChatScreen,
+  NewGroup: NewGroupScreen,
+  GroupInfo: GroupInfoScreen,
+  AddMembers: AddMembersScreen,
+};

@@ -10,6 +10,7 @@ export const chats = {
   list: {
     search: 'Search chats',
     draft: 'Draft',
+    start: 'Start a chat',
     filters: { all: 'All', direct: 'Direct', group: 'Groups', unread: 'Unread' },
     empty: {
       all: { title: 'No chats yet', description: 'Write to a colleague or start a group.' },
@@ -101,7 +102,7 @@ export const chats = {
     hint: 'Choose one colleague for a direct chat, or several for a group.',
     openDirect: 'Open chat',
     continueToGroup: 'New group · {{selectedCount}}',
-    deselect: 'Remove {{name}}',
+    deselect: 'Removes from the selection',
     empty: { title: 'Nobody to choose', description: 'New colleagues appear here once approved.' },
   },
   group: {
@@ -118,6 +119,7 @@ export const chats = {
     remove: 'Remove from group',
     removeTitle: 'Remove from the group?',
     removeMessage: '{{name}} will lose access to its messages and files.',
+    removeConfirm: 'Remove',
     leave: 'Leave group',
     leaveTitle: 'Leave the group?',
     leaveMessage: 'You will lose access to its messages and files.',

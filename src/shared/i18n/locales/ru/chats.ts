@@ -14,6 +14,7 @@ export const chats: RussianTranslation<typeof english> = {
   list: {
     search: 'Поиск чатов',
     draft: 'Черновик',
+    start: 'Начать чат',
     filters: { all: 'Все', direct: 'Личные', group: 'Группы', unread: 'Новые' },
     empty: {
       all: { title: 'Чатов пока нет', description: 'Напишите коллеге или создайте группу.' },
@@ -114,7 +115,7 @@ export const chats: RussianTranslation<typeof english> = {
     hint: 'Выберите коллегу для личного чата или нескольких — для группы.',
     openDirect: 'Открыть чат',
     continueToGroup: 'Новая группа · {{selectedCount}}',
-    deselect: 'Убрать: {{name}}',
+    deselect: 'Убирает из выбранных',
     empty: {
       title: 'Некого выбрать',
       description: 'Новые коллеги появятся здесь после подтверждения.',
@@ -134,6 +135,7 @@ export const chats: RussianTranslation<typeof english> = {
     remove: 'Исключить из группы',
     removeTitle: 'Исключить из группы?',
     removeMessage: '{{name}} потеряет доступ к её сообщениям и файлам.',
+    removeConfirm: 'Исключить',
     leave: 'Выйти из группы',
     leaveTitle: 'Выйти из группы?',
     leaveMessage: 'Вы потеряете доступ к её сообщениям и файлам.',

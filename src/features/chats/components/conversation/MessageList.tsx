@@ -1,0 +1,125 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useAction } from '@/shared/data';
+import { useIsOnline } from '@/shared/network';
+import { size, spacing, useTheme } from '@/shared/theme';
+import { Badge, IconButton, Text, Touchable } from '@/shared/ui';
+
+import type { MessageRowData } from '../../history/messageRows';
+import type { MessageHistory } from '../../hooks/useMessageHistory';
+import {
+  type ScrollTarget,
+  useScrollToNewest,
+  useScrollToTarget,
+} from '../../hooks/useMessageScroll';
+import type { MessageSearch } from '../../hooks/useMessageSearch';
+import { MessageRow } from '../message/MessageRow';
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+export interface MessageListProps {
+  rows: MessageRowData[];
+  history: MessageHistory;
+  search: MessageSearch;
+  quoteTarget: ScrollTarget | undefined;
+}
+
+function getRowKey({ message }: MessageRowData): string {
+  return message.id;
+}
+
+function getRowType({ message }: MessageRowData): string {
+  return message.event ? 'event' : (message.attachment?.kind ?? 'text');
+}
+
+function findUnreadIndex(rows: MessageRowData[]): number | undefined {
+  const index = rows.findIndex((row) => row.hasUnreadSeparator);
+  return index === -1 ? undefined : index;
+}
+
+export function MessageList({ rows, history, search, quoteTarget }: MessageListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const [initialScrollIndex] = useState(() => findUnreadIndex(rows));
+  const { listProps, handleLayout, isNearEnd, unviewedCount, scrollToNewest } = useScrollToNewest(
+    listRef,
+    rows,
+  );
+  useScrollToTarget(listRef, rows, quoteTarget);
+  useScrollToTarget(listRef, rows, search.scrollTarget);
+  const highlightedId = (quoteTarget ?? search.scrollTarget)?.messageId;
+
+  const { pageCursor } = history;
+  const paging = useAction(history.loadPageBefore);
+  const loadOlderPage = useIsOnline() && pageCursor ? () => paging.run(pageCursor) : undefined;
+
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        testID="messageList"
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            isHighlighted={item.message.id === highlightedId}
+            query={search.matchIds.includes(item.message.id) ? search.query : undefined}
+          />
+        )}
+        initialScrollIndex={initialScrollIndex}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+        onStartReachedThreshold={1}
+        onStartReached={loadOlderPage}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {paging.isRunning && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+            )}
+            {!paging.isRunning && loadOlderPage && (
+              <Touchable style={styles.header} onPress={loadOlderPage}>
+                <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
+                  {t('chats.conversation.loadOlder')}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        }
+      />
+      {!isNearEnd && (
+        <View style={styles.newestButton}>
+          <Badge count={unviewedCount} />
+          <IconButton
+            icon="chevron-down"
+            label={t('chats.conversation.scrollToNewest')}
+            variant="floating"
+            onPress={scrollToNewest}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingBottom: spacing.sm },
+  // The height is constant: FlashList does not compensate the scroll offset for a header's change.
+  header: { height: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  newestButton: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.md,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

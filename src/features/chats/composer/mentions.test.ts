@@ -1,0 +1,48 @@
+import { completeMention, findMentionIds, findTypedMention, splitByMentions } from './mentions';
+
+const MEMBERS = [
+  { id: 'orlov', fullName: 'Саша Орлов' },
+  { id: 'orlova', fullName: 'Саша Орлова' },
+  { id: 'lee', fullName: 'Ann Lee' },
+  { id: 'leeSmith', fullName: 'Ann Lee (Smith)' },
+];
+
+describe('findTypedMention', () => {
+  it.each([
+    ['@', ''],
+    ['Привет, @Са', 'Са'],
+    ['ann@example', undefined],
+    ['@Ann Lee ', undefined],
+  ])('in "%s" returns %j', (text, expectedQuery) => {
+    expect(findTypedMention(text, text.length)).toBe(expectedQuery);
+  });
+});
+
+describe('completeMention', () => {
+  it('keeps the text after the cursor', () => {
+    expect(completeMention('Hi @an see @this', 6, 'Ann Lee')).toBe('Hi @Ann Lee see @this');
+  });
+});
+
+describe('findMentionIds', () => {
+  it.each([
+    ['@Саша Орлова, привет', ['orlova']],
+    ['@Саша Орлов и @Ann Lee', ['orlov', 'lee']],
+    ['@Ann Lee (Smith)', ['leeSmith']],
+    ['@Ann Leeds', []],
+    ['mail@Ann Lee', []],
+    ['Ann Lee', []],
+  ])('in "%s" returns %j', (text, expectedIds) => {
+    expect(findMentionIds(text, MEMBERS)).toEqual(expectedIds);
+  });
+});
+
+describe('splitByMentions', () => {
+  it('keeps all text around a mention', () => {
+    expect(splitByMentions('@ Hi @Ann Lee!', MEMBERS)).toEqual([
+      { text: '@ Hi ', isMention: false },
+      { text: '@Ann Lee', isMention: true },
+      { text: '!', isMention: false },
+    ]);
+  });
+});

@@ -1,0 +1,39 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { reportError } from '@/shared/errors';
+import { useCurrentEmployee } from '@/shared/session';
+import { getOthersReadAt } from '@domain/chats';
+
+import { type MessageHistory, useIsChatMember } from './useMessageHistory';
+import { subscribeToLatestReaders } from '../api/chatsApi';
+import { createMessageRows, type MessageRowData } from '../history/messageRows';
+import { useQueueEntries } from '../queue/messageQueue';
+
+function useOthersReadAt(chatId: string, userId: string): number {
+  const isMember = useIsChatMember(chatId);
+  const [othersReadAt, setOthersReadAt] = useState(0);
+
+  useEffect(() => {
+    if (!isMember) return;
+    return subscribeToLatestReaders(chatId, {
+      next: (members) => setOthersReadAt(getOthersReadAt(members, userId)),
+      error: reportError,
+    });
+  }, [chatId, userId, isMember]);
+
+  return othersReadAt;
+}
+
+export function useMessageRows(
+  chatId: string,
+  { messages, hasOlder, firstUnreadId }: MessageHistory,
+): MessageRowData[] {
+  const userId = useCurrentEmployee().id;
+  const queueEntries = useQueueEntries(chatId);
+  const othersReadAt = useOthersReadAt(chatId, userId);
+  return useMemo(
+    () =>
+      createMessageRows({ messages, hasOlder, firstUnreadId, queueEntries, userId, othersReadAt }),
+    [messages, hasOlder, firstUnreadId, queueEntries, userId, othersReadAt],
+  );
+}
