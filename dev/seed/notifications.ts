@@ -11,7 +11,7 @@ import { getPastTimestamp } from './time';
 /** Writes the inbox that the seeded requests, answers and greetings would have produced. */
 export async function seedNotifications({ db }: AdminServices): Promise<void> {
   const batch = db.batch();
-  const unreadSince = getPastTimestamp({ days: 1 });
+  const unreadSince = getPastTimestamp({ days: 3 });
 
   function addNotification(
     target: QueryDocumentSnapshot,

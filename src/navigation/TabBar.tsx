@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { createStyles, radius, size, spacing, useTheme } from '@/shared/theme';
@@ -12,16 +13,25 @@ const IS_BLURRED = Platform.OS === 'ios';
 export function FloatingTabBar(props: BottomTabBarProps) {
   const theme = useTheme();
   const styles = useStyles();
+  const { background } = theme.colors;
+  const bottom = Math.max(props.insets.bottom, spacing.md);
   return (
-    <View style={[styles.bar, { bottom: Math.max(props.insets.bottom, spacing.md) }]}>
-      <View style={styles.barBackground}>
-        {IS_BLURRED && (
-          <BlurView tint={theme.name} intensity={80} style={StyleSheet.absoluteFill} />
-        )}
-        <View style={styles.barFill} />
+    <>
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.7]}
+        style={[styles.fade, { height: bottom + size.tabBar }]}
+      />
+      <View style={[styles.bar, { bottom }]}>
+        <View style={styles.barBackground}>
+          {IS_BLURRED && (
+            <BlurView tint={theme.name} intensity={80} style={StyleSheet.absoluteFill} />
+          )}
+          <View style={styles.barFill} />
+        </View>
+        <TabButtons {...props} style={styles.barButtons} />
       </View>
-      <TabButtons {...props} style={styles.barButtons} />
-    </View>
+    </>
   );
 }
 
@@ -39,6 +49,7 @@ export function SideRail(props: BottomTabBarProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  fade: { position: 'absolute', bottom: 0, width: '100%', pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,

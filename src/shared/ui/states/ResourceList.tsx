@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -59,78 +59,90 @@ export function ResourceList<T extends { id: string }>({
   const listRef = useRef<FlashListRef<T>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
+  // FlashList does not stretch its empty component, so the space under the header is measured.
+  const [listHeight, setListHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const messageStyle = {
+    minHeight: Math.max(0, listHeight - headerHeight - bottomInset - spacing.xxxl),
+  };
+
   function renderPlaceholder() {
-    if (data) return <View style={styles.message}>{empty}</View>;
+    if (data) return <View style={messageStyle}>{empty}</View>;
     if (!error)
       return (
         <View style={[columnStyle, layout === 'plain' && styles.plainBanner]}>{skeleton}</View>
       );
     return (
-      <View style={styles.message}>
+      <View style={messageStyle}>
         <ErrorState error={error} onRetry={refresh} />
       </View>
     );
   }
 
   return (
-    <FlashList
-      {...listProps}
-      ref={listRef}
-      data={data}
-      keyExtractor={getItemId}
-      renderItem={({ item, index }) => (
-        <View style={styles[layout]}>{renderItem(item, index)}</View>
-      )}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={
-        <RefreshControl
-          refreshing={resource.isRefreshing && data !== undefined}
-          colors={[colors.primary]}
-          tintColor={colors.muted}
-          onRefresh={refresh}
-        />
-      }
-      onEndReached={resource.loadMore}
-      ListHeaderComponent={
-        <View style={[columnStyle, layout !== 'plain' && styles.header]}>
-          {data && <OfflineBanner syncedAt={resource.syncedAt} style={bannerStyle} />}
-          {hasStaleData && (
-            <Banner
-              icon="alert-circle"
-              tint="red"
-              title={getErrorMessage(error)}
-              action={{ label: t('common.retry'), onPress: refresh }}
-              style={bannerStyle}
-            />
-          )}
-          {header}
-        </View>
-      }
-      ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={
-        <View style={{ paddingBottom: bottomInset + spacing.lg }}>
-          {resource.isLoadingMore && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={colors.muted}
-              style={styles.spinner}
-            />
-          )}
-        </View>
-      }
-    />
+    <View style={styles.list} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+      <FlashList
+        {...listProps}
+        ref={listRef}
+        data={data}
+        keyExtractor={getItemId}
+        renderItem={({ item, index }) => (
+          <View style={styles[layout]}>{renderItem(item, index)}</View>
+        )}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={
+          <RefreshControl
+            refreshing={resource.isRefreshing && data !== undefined}
+            colors={[colors.primary]}
+            tintColor={colors.muted}
+            onRefresh={refresh}
+          />
+        }
+        onEndReached={resource.loadMore}
+        ListHeaderComponent={
+          <View
+            style={[columnStyle, layout !== 'plain' && styles.header]}
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          >
+            {data && <OfflineBanner syncedAt={resource.syncedAt} style={bannerStyle} />}
+            {hasStaleData && (
+              <Banner
+                icon="alert-circle"
+                tint="red"
+                title={getErrorMessage(error)}
+                action={{ label: t('common.retry'), onPress: refresh }}
+                style={bannerStyle}
+              />
+            )}
+            {header}
+          </View>
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={
+          <View style={{ paddingBottom: bottomInset + spacing.lg }}>
+            {resource.isLoadingMore && (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={colors.muted}
+                style={styles.spinner}
+              />
+            )}
+          </View>
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   cards: { ...columnStyle, paddingBottom: spacing.md },
   grouped: columnStyle,
   plain: {},
   header: { paddingTop: spacing.lg },
   banner: { marginBottom: spacing.lg },
   plainBanner: { marginVertical: spacing.sm },
-  message: { minHeight: 360 },
   spinner: { padding: spacing.lg },
 });

@@ -69,7 +69,7 @@ export const common = {
     required: 'Fill in this field',
     tooLong: 'The text is too long',
     emailInvalid: 'Enter an address like name@company.com',
-    phoneInvalid: 'Enter the full number with its country code, like +7 900 123-45-67',
+    phoneInvalid: 'Enter the full number with its country code',
     phoneHasExtension: 'Enter the number without an extension',
     dateInvalid: 'Enter day, month and year, like 15.03.1990',
     dateAmbiguous: 'Put the day first and use dots, like 15.03.1990',

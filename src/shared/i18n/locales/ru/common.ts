@@ -77,7 +77,7 @@ export const common: RussianTranslation<typeof english> = {
     required: 'Заполните это поле',
     tooLong: 'Текст слишком длинный',
     emailInvalid: 'Введите адрес вида name@company.ru',
-    phoneInvalid: 'Введите номер полностью, с кодом страны: +7 900 123-45-67',
+    phoneInvalid: 'Введите номер полностью, с кодом страны',
     phoneHasExtension: 'Введите номер без добавочного',
     dateInvalid: 'Введите день, месяц и год: 15.03.1990',
     dateAmbiguous: 'Начните с дня и поставьте точки: 15.03.1990',
