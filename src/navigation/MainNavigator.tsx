@@ -8,7 +8,7 @@ import { editorScreens } from '@/features/editor';
 import { feedScreens } from '@/features/feed';
 import { greetingScreens } from '@/features/greetings';
 import { notificationScreens } from '@/features/notifications';
-import { profileScreens } from '@/features/profile';
+import { profileScreens, useLocaleSync } from '@/features/profile';
 import { questionScreens } from '@/features/questions';
 import { requestScreens } from '@/features/requests';
 import type { MainRoutes, ScreenComponents } from '@/shared/routes';
@@ -37,6 +37,7 @@ export function MainNavigator() {
   useAccountDocumentsSync();
   useChatSync();
   useDirectorySync();
+  useLocaleSync();
 
   return (
     <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>

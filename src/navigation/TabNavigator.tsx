@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { ChatListScreen } from '@/features/chats';
+import { ChatListScreen, getOpenChatId } from '@/features/chats';
 import { ContactListScreen } from '@/features/contacts';
 import { HomeScreen } from '@/features/feed';
 import { usePushNotifications } from '@/features/notifications';
@@ -16,7 +16,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator() {
   const isWide = useIsWide();
   // Here, not in MainNavigator: opening a tapped notification needs the stack's navigation object.
-  usePushNotifications(() => undefined);
+  usePushNotifications(getOpenChatId);
 
   return (
     <Tab.Navigator

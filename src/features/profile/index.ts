@@ -1,3 +1,14 @@
-export { Screen as ProfileScreen } from '@/shared/ui';
+import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { EditPhoneScreen } from './screens/EditPhoneScreen';
+import { SecurityScreen } from './screens/SecurityScreen';
 
-export const profileScreens = {};
+export { useLocaleSync } from './hooks/useLocaleSync';
+export { ProfileScreen } from './screens/ProfileScreen';
+
+export const profileScreens = {
+  EditPhone: EditPhoneScreen,
+  Security: SecurityScreen,
+  ChangePassword: ChangePasswordScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
