@@ -50,7 +50,9 @@ const nativeModule = {
 };
 
 // expo-calendar reads its native module on import, so the adapter is loaded afterwards.
-Object.assign(globalThis.expo.modules, { CalendarNext: nativeModule });
+jest
+  .spyOn(jest.requireMock<{ requireNativeModule(): object }>('expo-modules-core'), 'requireNativeModule')
+  .mockReturnValue(nativeModule);
 const { nativeCalendar } = jest.requireActual<{ nativeCalendar: CalendarAdapter }>(
   './nativeCalendar',
 );

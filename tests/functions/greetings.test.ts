@@ -1,50 +1,54 @@
-import { GREETING_MAX_LENGTH } from '@domain/greetings';
+import { addCalendarDays, getCalendarDate } from '@domain/calendarDates';
+import { getGreetingId, GREETING_MAX_LENGTH } from '@domain/greetings';
 import { sendGreeting } from '@functions/greetings/sendGreeting';
-import { pushGateway, readCollection } from '@tests/support/backend';
+import { db, pushGateway, readCollection } from '@tests/support/backend';
 import { callFunction, matchReason } from '@tests/support/callFunction';
 import { createTestEmployee, type TestEmployee, updateEmployee } from '@tests/support/employees';
+
+import { COMPANY } from '../../dev/seed/config';
+import { getBirthDate } from '../../dev/seed/time';
 
 const LONGEST_TEXT = `${'я'.repeat(GREETING_MAX_LENGTH - 1)}🎂`;
 
 let sender: TestEmployee;
 let recipient: TestEmployee;
 
-function setMoscowTime(localTime: string) {
-  jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`${localTime}+03:00`));
-}
-
 beforeEach(async () => {
   sender = await createTestEmployee({ fullName: 'Emma Clarke' });
-  recipient = await createTestEmployee({ birthDate: '1990-12-31' });
-  setMoscowTime('2027-12-31T12:00');
+  recipient = await createTestEmployee({ birthDate: getBirthDate(0) });
 });
+
+function getCompanyDate() {
+  return getCalendarDate(Date.now(), COMPANY.timeZone);
+}
 
 function greetRecipient(text = 'Happy birthday!', caller = sender) {
   return callFunction(sendGreeting, caller, { toId: recipient.id, text });
 }
 
 describe('sendGreeting', () => {
-  it.each(['2027-12-31T00:00', '2028-01-01T23:59'])(
-    "counts a greeting at %s in the birthday's year",
-    async (localTime) => {
-      setMoscowTime(localTime);
+  it.each([
+    ['today', 0],
+    ['yesterday', -1],
+  ])('stores a greeting for a birthday that is %s', async (_day, dayOffset) => {
+    recipient = await createTestEmployee({ birthDate: getBirthDate(dayOffset) });
+    const birthday = addCalendarDays(getCompanyDate(), dayOffset);
 
-      await greetRecipient();
+    await greetRecipient();
 
-      expect(await readCollection('greetings')).toMatchObject([
-        { fromId: sender.id, toId: recipient.id, year: 2027 },
-      ]);
-    },
-  );
+    expect(await readCollection('greetings')).toMatchObject([
+      { fromId: sender.id, toId: recipient.id, birthday, year: Number(birthday.slice(0, 4)) },
+    ]);
+  });
 
-  it.each(['2027-12-30T23:59', '2028-01-02T00:00'])(
-    'refuses a greeting at %s',
-    async (localTime) => {
-      setMoscowTime(localTime);
+  it.each([
+    ['tomorrow', 1],
+    ['two days ago', -2],
+  ])('refuses a birthday that is %s', async (_day, dayOffset) => {
+    recipient = await createTestEmployee({ birthDate: getBirthDate(dayOffset) });
 
-      await expect(greetRecipient()).rejects.toMatchObject(matchReason('notBirthday'));
-    },
-  );
+    await expect(greetRecipient()).rejects.toMatchObject(matchReason('notBirthday'));
+  });
 
   it('notifies the recipient', async () => {
     await greetRecipient();
@@ -57,7 +61,6 @@ describe('sendGreeting', () => {
 
   it('refuses a second greeting for the same birthday', async () => {
     await greetRecipient();
-    setMoscowTime('2028-01-01T12:00');
 
     await expect(greetRecipient()).rejects.toMatchObject(matchReason('alreadyCongratulated'));
   });
@@ -69,9 +72,10 @@ describe('sendGreeting', () => {
     expect(pushGateway.sentPushes).toHaveLength(1);
   });
 
-  it('accepts another greeting the next year', async () => {
-    await greetRecipient();
-    setMoscowTime('2028-12-31T12:00');
+  it("accepts a greeting although last year's is stored", async () => {
+    const year = Number(getCompanyDate().slice(0, 4)) - 1;
+    const greeting = { fromId: sender.id, toId: recipient.id, year };
+    await db.doc(`greetings/${getGreetingId(greeting)}`).set(greeting);
 
     await greetRecipient();
 

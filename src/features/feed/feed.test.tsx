@@ -1,17 +1,20 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Linking, RefreshControl } from 'react-native';
 
 import { getServices } from '@/shared/services';
-import type { SavePostInput } from '@domain/posts';
+import type { Post, SavePostInput } from '@domain/posts';
 import { db, readDocument } from '@tests/support/backend';
 import { createTestEmployee } from '@tests/support/employees';
 import { device, setOnline } from '@tests/support/phone/device';
 import { pressButton, pressControl, renderApp, restartApp } from '@tests/support/phone/renderApp';
 import { createTestPost, TEST_EVENT } from '@tests/support/posts';
 
+/** FlashList positions its rows absolutely, so the order of the rendered tree is not theirs. */
 function getListedTitles() {
-  return screen.getAllByText(/^Post \d$/).map((title) => title.props.children);
+  const posts: Post[] = screen.UNSAFE_getByType(FlashList).props.data;
+  return posts.map(({ title }) => title);
 }
 
 async function openPost(fields: Partial<SavePostInput>) {
@@ -34,9 +37,7 @@ describe('Home', () => {
     await createTestPost({ ...TEST_EVENT, title: 'Post 4' });
 
     await screen.findByText('Post 4');
-    expect(screen.getByTestId('feed').props.data).toMatchObject(
-      ['Post 4', 'Post 3', 'Post 2', 'Post 1'].map((title) => ({ title })),
-    );
+    expect(getListedTitles()).toEqual(['Post 4', 'Post 3', 'Post 2', 'Post 1']);
   });
 
   it("shows a post in the reader's language", async () => {
