@@ -19,8 +19,8 @@ describe('findTypedMention', () => {
 });
 
 describe('completeMention', () => {
-  it('keeps the text after the cursor', () => {
-    expect(completeMention('Hi @an see @this', 6, 'Ann Lee')).toBe('Hi @Ann Lee see @this');
+  it.each([4, 6])('replaces only the word at cursor %i', (cursor) => {
+    expect(completeMention('Hi @an see @this', cursor, 'Ann Lee')).toBe('Hi @Ann Lee see @this');
   });
 });
 

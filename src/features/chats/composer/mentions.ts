@@ -8,16 +8,24 @@ interface TextSegment {
   isMention: boolean;
 }
 
-const TYPED_MENTION_PATTERN = /(?:^|\s)@([^\s@]*)$/;
+/** Returns the offsets of the run of non-space characters that touches `cursor`. */
+function getWordRange(text: string, cursor: number) {
+  let start = Math.min(cursor, text.length);
+  let end = start;
+  while (/\S/.test(text.charAt(start - 1))) start--;
+  while (/\S/.test(text.charAt(end))) end++;
+  return { start, end };
+}
 
 /** Returns the part of a name that is being typed after "@" at `cursor`, or undefined. */
 export function findTypedMention(text: string, cursor: number): string | undefined {
-  return TYPED_MENTION_PATTERN.exec(text.slice(0, cursor))?.[1];
+  const { start, end } = getWordRange(text, cursor);
+  return start < cursor && text[start] === '@' ? text.slice(start + 1, end) : undefined;
 }
 
 export function completeMention(text: string, cursor: number, fullName: string): string {
-  const mentionStart = text.lastIndexOf('@', cursor - 1);
-  return `${text.slice(0, mentionStart)}@${fullName} ${text.slice(cursor).replace(/^ /, '')}`;
+  const { start, end } = getWordRange(text, cursor);
+  return `${text.slice(0, start)}@${fullName}${text.slice(end) || ' '}`;
 }
 
 function isLetter(character: string): boolean {

@@ -74,6 +74,7 @@ export function useChatPreview(chat: Chat) {
     prefix: getPrefix(),
     isDraft: draftContent !== undefined,
     attachment: content?.attachment,
+    isDeleted: content?.deleted,
     summary: useMessageSummary(content),
     time: useListTime(queuedMessage?.createdAt ?? chat.lastMessageAt),
     status: getStatus(chat, entries, userId),

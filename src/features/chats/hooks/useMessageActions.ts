@@ -4,6 +4,7 @@ import { playHaptic, showError } from '@/shared/feedback';
 import type { Chat } from '@domain/chats';
 import type { Message, Reaction } from '@domain/messages';
 
+import { useChatIdentity } from './useChatIdentity';
 import type { MessageHistory } from './useMessageHistory';
 import type { ScrollTarget } from './useMessageScroll';
 import { useChatListStore } from '../store/chatListStore';
@@ -19,6 +20,8 @@ export interface MessageOverlayState {
 interface MessageActions {
   chatId: string;
   isGroup: boolean;
+  /** The colleague of a direct chat is deactivated, so the chat has no composer. */
+  isReadOnly: boolean;
   openOverlay: (overlay: MessageOverlayState) => void;
   replyToMessage: (messageId: string) => void;
   toggleReaction: (message: Message, reaction: Reaction) => void;
@@ -36,10 +39,12 @@ export function useMessageActions(): MessageActions {
 
 /** Creates the value of `MessageActionsContext`, and holds the state that its actions set. */
 export function useMessageActionsState(
-  { id: chatId, kind }: Chat,
+  chat: Chat,
   { loadBackTo }: MessageHistory,
   toggleReaction: MessageActions['toggleReaction'],
 ) {
+  const { id: chatId, kind } = chat;
+  const isReadOnly = useChatIdentity(chat).peer?.deactivated ?? false;
   const [overlay, setOverlay] = useState<MessageOverlayState>();
   const [quoteTarget, setQuoteTarget] = useState<ScrollTarget>();
 
@@ -58,16 +63,18 @@ export function useMessageActionsState(
     return {
       chatId,
       isGroup: kind === 'group',
+      isReadOnly,
       openOverlay: setOverlay,
       toggleReaction,
       showOriginal: (original, isLoaded) => void showOriginal(original, isLoaded).catch(showError),
       replyToMessage(messageId) {
-        const chat = useChatListStore.getState().chatsById[chatId];
-        if (chat) startReply(chat, messageId);
+        // `chat` changes with each message, so it must not be a dependency.
+        const currentChat = useChatListStore.getState().chatsById[chatId];
+        if (currentChat) startReply(currentChat, messageId);
         playHaptic();
       },
     };
-  }, [chatId, kind, loadBackTo, toggleReaction]);
+  }, [chatId, kind, isReadOnly, loadBackTo, toggleReaction]);
 
   return { actions, quoteTarget, overlay, closeOverlay: () => setOverlay(undefined) };
 }

@@ -31,15 +31,13 @@ export const useUploadProgressStore = create<Record<string, number>>(() => ({}))
 async function uploadAttachment({ chatId, message, storedFilePath }: QueueEntry): Promise<void> {
   if (!message.attachment || !storedFilePath) return;
   const uri = await getServices().files.getStoredFileUri(storedFilePath);
+  const onProgress = (progress: number) =>
+    useUploadProgressStore.setState({ [message.id]: progress });
+  onProgress(0);
   try {
     await uploadFile(
       { ...message.attachment, uri },
-      {
-        fileId: message.id,
-        purpose: 'attachment',
-        parentId: chatId,
-        onProgress: (progress) => useUploadProgressStore.setState({ [message.id]: progress }),
-      },
+      { fileId: message.id, purpose: 'attachment', parentId: chatId, onProgress },
     );
   } finally {
     useUploadProgressStore.setState(({ [message.id]: _progress, ...others }) => others, true);

@@ -71,7 +71,7 @@ export function Composer({ chat, rows }: { chat: Chat; rows: MessageRowData[] })
   }
 
   return (
-    <View>
+    <View style={styles.composer}>
       {typedMention !== undefined && (
         <MentionSuggestions
           memberIds={chat.memberIds}
@@ -106,6 +106,7 @@ export function Composer({ chat, rows }: { chat: Chat; rows: MessageRowData[] })
 }
 
 const styles = StyleSheet.create({
+  composer: { flexShrink: 1 },
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -7,7 +7,7 @@ import type { Chat } from '@domain/chats';
 
 import { SearchBar } from './SearchBar';
 import type { MessageRowData } from '../../history/messageRows';
-import { useChatIdentity } from '../../hooks/useChatIdentity';
+import { useMessageActions } from '../../hooks/useMessageActions';
 import type { MessageSearch } from '../../hooks/useMessageSearch';
 import { Composer } from '../composer/Composer';
 
@@ -21,11 +21,11 @@ export function ConversationFooter({ chat, rows, search }: ConversationFooterPro
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useBottomInset();
-  const { peer } = useChatIdentity(chat);
+  const { isReadOnly } = useMessageActions();
 
   function renderContent() {
     if (search.queryText !== undefined) return <SearchBar search={search} />;
-    if (!peer?.deactivated) return <Composer chat={chat} rows={rows} />;
+    if (!isReadOnly) return <Composer chat={chat} rows={rows} />;
     return (
       <Text variant="meta" color="muted" align="center" style={styles.notice}>
         {t('chats.conversation.peerDeactivated')}
@@ -41,7 +41,8 @@ export function ConversationFooter({ chat, rows, search }: ConversationFooterPro
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  footer: { backgroundColor: colors.surface },
-  column: { ...columnStyle, paddingHorizontal: 0 },
+  // On a small screen with the keyboard open, the mention suggestions shrink.
+  footer: { flexShrink: 1, backgroundColor: colors.surface },
+  column: { ...columnStyle, flexShrink: 1, paddingHorizontal: 0 },
   notice: { paddingHorizontal: spacing.xxxl, paddingVertical: spacing.lg },
 }));

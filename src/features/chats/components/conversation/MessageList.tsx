@@ -3,8 +3,6 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useAction } from '@/shared/data';
-import { useIsOnline } from '@/shared/network';
 import { size, spacing, useTheme } from '@/shared/theme';
 import { Badge, IconButton, Text, Touchable } from '@/shared/ui';
 
@@ -16,6 +14,7 @@ import {
   useScrollToTarget,
 } from '../../hooks/useMessageScroll';
 import type { MessageSearch } from '../../hooks/useMessageSearch';
+import { useOlderPages } from '../../hooks/useOlderPages';
 import { MessageRow } from '../message/MessageRow';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
@@ -40,9 +39,25 @@ function findUnreadIndex(rows: MessageRowData[]): number | undefined {
   return index === -1 ? undefined : index;
 }
 
-export function MessageList({ rows, history, search, quoteTarget }: MessageListProps) {
+function OlderPagesHeader({ isLoading, loadPage }: ReturnType<typeof useOlderPages>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  return (
+    <View style={styles.header}>
+      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />}
+      {!isLoading && loadPage && (
+        <Touchable style={styles.header} onPress={loadPage}>
+          <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
+            {t('chats.conversation.loadOlder')}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+export function MessageList({ rows, history, search, quoteTarget }: MessageListProps) {
+  const { t } = useTranslation();
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
   const [initialScrollIndex] = useState(() => findUnreadIndex(rows));
   const { listProps, handleLayout, isNearEnd, unviewedCount, scrollToNewest } = useScrollToNewest(
@@ -52,10 +67,7 @@ export function MessageList({ rows, history, search, quoteTarget }: MessageListP
   useScrollToTarget(listRef, rows, quoteTarget);
   useScrollToTarget(listRef, rows, search.scrollTarget);
   const highlightedId = (quoteTarget ?? search.scrollTarget)?.messageId;
-
-  const { pageCursor } = history;
-  const paging = useAction(history.loadPageBefore);
-  const loadOlderPage = useIsOnline() && pageCursor ? () => paging.run(pageCursor) : undefined;
+  const olderPages = useOlderPages(history);
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
@@ -79,21 +91,8 @@ export function MessageList({ rows, history, search, quoteTarget }: MessageListP
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
         onStartReachedThreshold={1}
-        onStartReached={loadOlderPage}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {paging.isRunning && (
-              <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
-            )}
-            {!paging.isRunning && loadOlderPage && (
-              <Touchable style={styles.header} onPress={loadOlderPage}>
-                <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
-                  {t('chats.conversation.loadOlder')}
-                </Text>
-              </Touchable>
-            )}
-          </View>
-        }
+        onStartReached={olderPages.requestPage}
+        ListHeaderComponent={<OlderPagesHeader {...olderPages} />}
       />
       {!isNearEnd && (
         <View style={styles.newestButton}>

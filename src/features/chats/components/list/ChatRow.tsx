@@ -26,6 +26,30 @@ function Indicator({ label, ...props }: ViewProps & { label: string }) {
   return <View {...props} role="img" aria-label={label} collapsable={false} />;
 }
 
+function PreviewText({
+  prefix,
+  isDraft,
+  isDeleted,
+  attachment,
+  summary,
+}: ReturnType<typeof useChatPreview>) {
+  const styles = useStyles();
+  return (
+    <>
+      {prefix !== undefined && (
+        <Text color={isDraft ? 'red' : 'text'} numberOfLines={1} style={styles.prefix}>
+          {`${prefix}:`}
+        </Text>
+      )}
+      {isDeleted && <Icon name="ban" size={15} />}
+      {attachment && <Icon name={ATTACHMENT_ICONS[attachment.kind]} size={16} />}
+      <Text color="muted" numberOfLines={1} style={styles.summary}>
+        {summary}
+      </Text>
+    </>
+  );
+}
+
 export const ChatRow = memo(function ChatRow({
   chat,
   isSelected,
@@ -35,7 +59,8 @@ export const ChatRow = memo(function ChatRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { title, avatarProps } = useChatIdentity(chat);
-  const { prefix, isDraft, attachment, summary, time, status } = useChatPreview(chat);
+  const preview = useChatPreview(chat);
+  const { time, status } = preview;
   const { pin, mute } = useChatSettings(chat.id);
   const unreadCount = useUnreadCount(chat.id);
 
@@ -75,15 +100,7 @@ export const ChatRow = memo(function ChatRow({
               </Text>
             </View>
             <View style={styles.line}>
-              {prefix !== undefined && (
-                <Text color={isDraft ? 'red' : 'text'} numberOfLines={1} style={styles.prefix}>
-                  {`${prefix}:`}
-                </Text>
-              )}
-              {attachment && <Icon name={ATTACHMENT_ICONS[attachment.kind]} size={16} />}
-              <Text color="muted" numberOfLines={1} style={styles.summary}>
-                {summary}
-              </Text>
+              <PreviewText {...preview} />
               {status && (
                 <Indicator label={t(`chats.message.status.${status}`)}>
                   <StatusIcon status={status} size={18} />

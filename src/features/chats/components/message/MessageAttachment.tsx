@@ -40,7 +40,8 @@ export function getPhotoWidth(photo: PhotoAttachment): number {
 
 function UploadProgress({ messageId }: { messageId: string }) {
   const { t } = useTranslation();
-  const progress = useUploadProgressStore((state) => state[messageId] ?? 0);
+  const progress = useUploadProgressStore((state) => state[messageId]);
+  if (progress === undefined) return null;
   return <ProgressBar progress={progress} label={t('chats.message.uploading')} />;
 }
 

@@ -23,7 +23,7 @@ interface MessageRowProps extends MessageRowData {
 
 function BubbleLine({ isHighlighted, ...row }: MessageRowProps) {
   const styles = useStyles();
-  const { isGroup, replyToMessage } = useMessageActions();
+  const { isGroup, isReadOnly, replyToMessage } = useMessageActions();
   const { message, status } = row;
   const hasSenderDetails = isGroup && !status;
   const sender = useContact(hasSenderDetails ? message.senderId : null);
@@ -31,7 +31,7 @@ function BubbleLine({ isHighlighted, ...row }: MessageRowProps) {
   return (
     <View style={[row.isFirstInSeries && styles.seriesStart, isHighlighted && styles.highlighted]}>
       <SwipeToReply
-        isEnabled={!message.deleted && !isUnsent(status)}
+        isEnabled={!isReadOnly && !message.deleted && !isUnsent(status)}
         onReply={() => replyToMessage(message.id)}
       >
         <View style={[styles.line, status && styles.outgoingLine]}>

@@ -36,7 +36,7 @@ async function deleteOwnMessage(chat: Chat, messageId: string): Promise<void> {
 
 export function MessageMenu({ chat, message, status, onClose }: MessageMenuProps) {
   const { t } = useTranslation();
-  const { isGroup, openOverlay, replyToMessage, toggleReaction } = useMessageActions();
+  const { isGroup, isReadOnly, openOverlay, replyToMessage, toggleReaction } = useMessageActions();
   const userId = useCurrentEmployee().id;
   const { senderName } = useMessageTitle(message);
   const summary = useMessageSummary(message);
@@ -44,6 +44,9 @@ export function MessageMenu({ chat, message, status, onClose }: MessageMenuProps
   const messageId = message.id;
   const isOwn = message.senderId === userId;
   const isStored = !isUnsent(status);
+  const canReply = isStored && !isReadOnly;
+  const canEdit = canReply && isOwn && isWithinEditWindow(message, now);
+  const hasReaderList = isOwn && isStored && isGroup;
   if (message.deleted) return null;
 
   function copyText() {
@@ -68,7 +71,7 @@ export function MessageMenu({ chat, message, status, onClose }: MessageMenuProps
           icon: 'refresh',
           onPress: () => messageQueue.retryMessage(messageId),
         },
-        isStored && {
+        canReply && {
           label: t('chats.menu.reply'),
           icon: 'arrow-undo-outline',
           onPress: () => replyToMessage(messageId),
@@ -78,25 +81,21 @@ export function MessageMenu({ chat, message, status, onClose }: MessageMenuProps
           icon: 'copy-outline',
           onPress: copyText,
         },
-        isOwn &&
-          isStored &&
-          isWithinEditWindow(message, now) && {
-            label: t('common.edit'),
-            icon: 'pencil-outline',
-            onPress: () => startEdit(chat, message),
-          },
+        canEdit && {
+          label: t('common.edit'),
+          icon: 'pencil-outline',
+          onPress: () => startEdit(chat, message),
+        },
         Object.keys(message.reactions).length > 0 && {
           label: t('chats.menu.reactions'),
           icon: 'happy-outline',
           onPress: () => openOverlay({ kind: 'reactions', messageId }),
         },
-        isOwn &&
-          isStored &&
-          isGroup && {
-            label: t('chats.menu.readers'),
-            icon: 'checkmark-done',
-            onPress: () => openOverlay({ kind: 'readers', messageId }),
-          },
+        hasReaderList && {
+          label: t('chats.menu.readers'),
+          icon: 'checkmark-done',
+          onPress: () => openOverlay({ kind: 'readers', messageId }),
+        },
         isOwn && {
           label: t('common.delete'),
           icon: 'trash-outline',
