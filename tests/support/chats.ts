@@ -14,6 +14,7 @@ import { createTestEmployee } from './employees';
 import { createTestMessage } from './messages';
 import { writeChat } from '../../dev/seed/chatWriter';
 
+export const COLLEAGUE_NAME = 'Анна Орлова';
 export const PDF_CONTENT = Buffer.from('%PDF-1.4 report');
 export const PDF_ATTACHMENT = {
   kind: 'document',
@@ -54,11 +55,30 @@ export async function createTestChat(
   return id;
 }
 
+/** Creates two employees and their direct chat. A message is the colleague's unless it has `isOwn`. */
+export async function createDirectChat(
+  messages: (Partial<Message> & { isOwn?: boolean })[],
+  unreadCount = 0,
+) {
+  const [employee, colleague] = await Promise.all([
+    createTestEmployee(),
+    createTestEmployee({ fullName: COLLEAGUE_NAME }),
+  ]);
+  const chatId = await createTestChat([colleague, employee], {
+    messages: messages.map(({ isOwn, ...fields }) => ({
+      ...fields,
+      senderId: isOwn ? employee.id : colleague.id,
+    })),
+    unreadCounts: { [employee.id]: unreadCount },
+  });
+  return { employee, colleague, chatId };
+}
+
 /** Creates the group "Logistics" of three new employees. */
 export async function createTestGroup(options: TestChatOptions = {}) {
   const [admin, member, newestMember] = await Promise.all([
     createTestEmployee({ fullName: 'Emma Clarke' }),
-    createTestEmployee({ fullName: 'Анна Орлова' }),
+    createTestEmployee({ fullName: COLLEAGUE_NAME }),
     createTestEmployee({ fullName: 'Oliver Bennett' }),
   ]);
   const chatId = await createTestChat([admin, member, newestMember], {
