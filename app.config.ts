@@ -34,6 +34,7 @@ export function createAppConfig(rootPath: string): ExpoConfig {
         backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
+        'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -1,6 +1,6 @@
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { encryptedStorage } from '@/shared/storage/encryptedStorage';
+import { authStorage } from '@/shared/storage/encryptedStorage';
 
 import { firestorePushReceiver } from './firestorePushReceiver';
 import { nativeCalendar } from './nativeCalendar';
@@ -11,7 +11,7 @@ import { nativeNotifications } from './nativeNotifications';
 import type { Adapters } from './types';
 
 export const nativeAdapters: Omit<Adapters, 'crashReporter'> = {
-  authPersistence: getReactNativePersistence(encryptedStorage),
+  authPersistence: getReactNativePersistence(authStorage),
   calendar: nativeCalendar,
   files: nativeFiles,
   keyStore: nativeKeyStore,

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../feedback';
-import { Button } from '../ui';
+import { Button, useGoBack } from '../ui';
 import { FormContent } from './FormContent';
 import { type AppFormOptions, useAppForm } from './useAppForm';
 
@@ -14,13 +13,13 @@ export function useSaveForm<Input extends FieldValues, Output extends FieldValue
   ...options
 }: AppFormOptions<Input, Output>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return useAppForm({
     ...options,
     async onSubmit(values) {
       await onSubmit(values);
       showToast('success', t('common.saved'));
-      if (navigation.isFocused()) navigation.goBack();
+      goBack();
     },
   });
 }

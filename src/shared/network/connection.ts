@@ -22,8 +22,8 @@ export function assertOnline(): void {
 /** Replaces Firestore's stream, which can be stalled or in a long backoff without reporting it. */
 async function reconnectFirestore(): Promise<void> {
   const { db } = getServices();
-  await disableNetwork(db);
-  await enableNetwork(db);
+  // Both enter the SDK's queue together: a read queued between them would fail as unavailable.
+  await Promise.all([disableNetwork(db), enableNetwork(db)]);
 }
 
 /** Tracks connectivity and the app's state; returns the function that stops it. */

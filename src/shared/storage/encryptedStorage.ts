@@ -40,3 +40,9 @@ export const encryptedStorage = {
   removeItemsWithPrefix: (prefix: string) =>
     enqueueOperation(() => removeMatchingKeys((key) => key.startsWith(prefix))),
 };
+
+/** Firebase Auth never finishes starting after a failed read, so an unreadable user counts as signed out. */
+export const authStorage = {
+  ...encryptedStorage,
+  getItem: (key: string) => encryptedStorage.getItem(key).catch(() => null),
+};

@@ -6,7 +6,7 @@ import { AppState, type AppStateStatus, Dimensions } from 'react-native';
 
 import { NativeDateTimePicker } from '@/adapters/NativeDateTimePicker';
 import type { Adapters, CalendarAdapter, CalendarEntry, PermissionStatus } from '@/adapters/types';
-import { encryptedStorage } from '@/shared/storage/encryptedStorage';
+import { authStorage, encryptedStorage } from '@/shared/storage/encryptedStorage';
 import type { PushPayload } from '@domain/notifications';
 
 import { pushGateway } from '../backend';
@@ -31,7 +31,7 @@ const secrets = new Map<string, string>();
 const tapListeners = new Set<(payload: PushPayload) => void>();
 
 export const testAdapters: Adapters = {
-  authPersistence: getReactNativePersistence(encryptedStorage),
+  authPersistence: getReactNativePersistence(authStorage),
   calendar: {
     async addEntry(entry) {
       if (device.calendarResult === 'added') device.calendarEntries.push(entry);

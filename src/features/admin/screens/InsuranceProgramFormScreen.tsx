@@ -6,7 +6,7 @@ import { useAction } from '@/shared/data';
 import { FormTextField, SaveFormContent, useSaveForm } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/routes';
 import { useCompany } from '@/shared/session';
-import { confirmAction, Header, IconButton, Screen } from '@/shared/ui';
+import { confirmAction, Header, IconButton, Screen, useGoBack } from '@/shared/ui';
 import {
   PROGRAM_DESCRIPTION_MAX_LENGTH,
   PROGRAM_NAME_MAX_LENGTH,
@@ -16,11 +16,9 @@ import { localeSchema } from '@domain/employees';
 
 import { deleteInsuranceProgram, saveInsuranceProgram } from '../api/companyApi';
 
-export function InsuranceProgramFormScreen({
-  navigation,
-  route,
-}: ScreenProps<'InsuranceProgramForm'>) {
+export function InsuranceProgramFormScreen({ route }: ScreenProps<'InsuranceProgramForm'>) {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const program = useCompany()?.insurancePrograms.find(({ id }) => id === route.params.programId);
   const form = useSaveForm({
     schema: saveInsuranceProgramSchema,
@@ -34,7 +32,7 @@ export function InsuranceProgramFormScreen({
 
   const deleteProgram = useAction(async (id: string) => {
     await deleteInsuranceProgram({ id });
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
   });
 
   function confirmDeletion(id: string) {

@@ -23,7 +23,11 @@ export function useDetailPane(): SplitSelection | null {
 export function useGoBack(): () => void {
   const navigation = useNavigation();
   const detailPane = useDetailPane();
-  return () => (detailPane ? detailPane.selectItem(undefined) : navigation.goBack());
+  return () => {
+    if (detailPane) detailPane.selectItem(undefined);
+    // A save that finishes after the user has left must not close another screen.
+    else if (navigation.isFocused()) navigation.goBack();
+  };
 }
 
 /**
