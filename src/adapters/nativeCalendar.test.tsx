@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 
 import type { CalendarAdapter } from './types';
 
+// jest-expo imitates Expo Go, in which expo-calendar ignores its native module.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
 const ENTRY = {
   title: 'All-hands meeting',
   location: 'Conference hall',
@@ -50,9 +53,7 @@ const nativeModule = {
 };
 
 // expo-calendar reads its native module on import, so the adapter is loaded afterwards.
-jest
-  .spyOn(jest.requireMock<{ requireNativeModule(): object }>('expo-modules-core'), 'requireNativeModule')
-  .mockReturnValue(nativeModule);
+Object.assign(globalThis.expo.modules, { CalendarNext: nativeModule });
 const { nativeCalendar } = jest.requireActual<{ nativeCalendar: CalendarAdapter }>(
   './nativeCalendar',
 );

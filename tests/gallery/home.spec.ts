@@ -78,6 +78,16 @@ test('home @state', async ({ page, context, signInAs, captureScreen }) => {
   await expect(getButton(page, NEWS_TITLE).locator('img').first()).toBeVisible();
   await context.setOffline(true);
   await captureScreen('home-offline');
+
+  await context.setOffline(false);
+  await page.route(/Firestore\/Listen/, () => undefined);
+  await page.addInitScript('localStorage.removeItem("account.feed")');
+  await page.reload();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen('home-skeleton');
+
+  await context.setOffline(true);
+  await captureScreen('home-offline-without-cache');
 });
 
 test('home without content @state', async ({ page, signInAs, captureScreen }) => {

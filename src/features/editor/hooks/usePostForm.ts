@@ -64,7 +64,7 @@ export function usePostForm({ formKey, initialInput, post }: PostFormOptions) {
   }
 
   const isOutdated =
-    !!post && post.revision > values.expectedRevision && post.editId !== values.editId;
+    !!post && post.revision !== values.expectedRevision && post.editId !== values.editId;
 
   return {
     control: form.control,

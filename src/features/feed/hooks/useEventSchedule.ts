@@ -5,7 +5,7 @@ import type { EventDetails } from '@domain/posts';
 
 /** Formats when an event takes place, in the device's time zone. `summary` fits beside its date. */
 export function useEventSchedule({ start, end }: EventDetails) {
-  const { formatFullDate, formatPattern, formatShortDate, formatTime } = useDateFormat();
+  const { formatDay, formatFullDate, formatPattern, formatShortDate, formatTime } = useDateFormat();
 
   if (isSameDay(start, end)) {
     const times = `${formatTime(start)}–${formatTime(end)}`;
@@ -13,8 +13,13 @@ export function useEventSchedule({ start, end }: EventDetails) {
     return { dates: formatFullDate(start), times, summary };
   }
 
-  const times = [start, end]
-    .map((instant) => `${formatShortDate(instant)}, ${formatTime(instant)}`)
-    .join(' – ');
-  return { dates: `${formatFullDate(start)} – ${formatFullDate(end)}`, times, summary: times };
+  function formatRange(formatDate: (instant: number) => string): string {
+    return `${formatDate(start)}, ${formatTime(start)} – ${formatDate(end)}, ${formatTime(end)}`;
+  }
+
+  return {
+    dates: `${formatDay(start)} – ${formatDay(end)}`,
+    times: formatRange((instant) => formatPattern(instant, 'EEEE')),
+    summary: formatRange(formatShortDate),
+  };
 }

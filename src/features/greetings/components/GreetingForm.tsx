@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Contact, ContactSummary } from '@/features/contacts';
 import { FormContent, FormTextField, useAppForm } from '@/shared/forms';
-import { Banner, Button, ScrollContent } from '@/shared/ui';
-import { SuccessState } from '@/shared/ui/states/SuccessState';
+import { Banner, Button, ScrollContent, SuccessState } from '@/shared/ui';
 import { getFirstName } from '@domain/employees';
 import { GREETING_MAX_LENGTH, sendGreetingSchema } from '@domain/greetings';
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FieldMessage, FormContent, FormField, FormTextField, useAppForm } from '@/shared/forms';
 import { useAppNavigation } from '@/shared/routes';
-import { Button, IconBox, RowGroup, SwitchRow } from '@/shared/ui';
-import { SuccessState } from '@/shared/ui/states/SuccessState';
+import { Button, IconBox, RowGroup, SuccessState, SwitchRow } from '@/shared/ui';
 import {
   QUESTION_BODY_MAX_LENGTH,
   QUESTION_SUBJECT_MAX_LENGTH,

@@ -115,6 +115,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   content: { ...columnStyle, gap: spacing.lg, paddingVertical: spacing.xl },
   topBar: { position: 'absolute', top: 0, right: 0, left: 0 },
-  scrim: { opacity: 0.7, pointerEvents: 'none' },
+  scrim: { opacity: 0.55, pointerEvents: 'none' },
   backButton: { position: 'absolute', left: spacing.lg },
 }));

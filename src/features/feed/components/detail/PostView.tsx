@@ -9,6 +9,7 @@ import { CalendarAction } from './CalendarAction';
 import { PostArticle } from './PostArticle';
 import { PostLayout } from './PostLayout';
 import { RsvpSection } from './RsvpSection';
+import { MustReadChip } from '../MustReadChip';
 
 export function PostView({ post }: { post: Post }) {
   const { t } = useTranslation();
@@ -17,7 +18,10 @@ export function PostView({ post }: { post: Post }) {
     <>
       <PostLayout title={t(`feed.kind.${post.kind}`)} coverUrl={post.coverUrl}>
         <OfflineBanner />
-        <PostArticle post={post}>{upcomingEvent && <RsvpSection postId={post.id} />}</PostArticle>
+        <PostArticle post={post}>
+          {post.mustRead && <MustReadChip postId={post.id} />}
+          {upcomingEvent && <RsvpSection postId={post.id} />}
+        </PostArticle>
       </PostLayout>
       {(post.mustRead || upcomingEvent) && (
         <Footer>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@/shared/routes';
-import { SuccessState } from '@/shared/ui/states/SuccessState';
+import { SuccessState } from '@/shared/ui';
 
 export function RequestSubmitted({ requestId }: { requestId: string }) {
   const { t } = useTranslation();
