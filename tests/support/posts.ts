@@ -23,7 +23,7 @@ export const TEST_EVENT = {
 export const FUTURE_PUBLISH_TIME = Date.parse('2080-01-01T00:00:00Z');
 
 /** By default, news that is published now. */
-export function createPostInput(fields: Partial<SavePostInput> = {}): SavePostInput {
+function createPostInput(fields: Partial<SavePostInput> = {}): SavePostInput {
   return {
     postId: randomUUID(),
     editId: randomUUID(),
