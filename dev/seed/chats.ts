@@ -9,6 +9,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { findMentionIds } from '@/features/chats/composer/mentions';
 import { getDirectChatId } from '@domain/chats';
+import { deriveId } from '@domain/ids';
 import { attachmentSchema, EMPTY_MESSAGE_FIELDS, type Message, REACTIONS } from '@domain/messages';
 import { getPrivateProfileRef } from '@functions/shared/employees';
 
@@ -109,7 +110,7 @@ async function seedMessages(services: AdminServices, chatId: string, script: Cha
 async function seedChat(services: AdminServices, script: ChatScript): Promise<void> {
   const { title = null, members, unreadCounts = {}, pinnedBy = [], mutedBy = [] } = script;
   const id = title
-    ? randomUUID()
+    ? deriveId('seedGroup', title)
     : getDirectChatId(getSeedEmployeeId(members[0]), getSeedEmployeeId(members[1]));
 
   await writeChat(services.db, {

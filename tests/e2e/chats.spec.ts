@@ -192,7 +192,11 @@ test("a group's members see one another's actions", async ({ openApp }) => {
     expect((await readMessages(group.chatId))[1]?.mentionIds).toEqual([group.member.id]);
   });
 
-  await test.step('a reaction', async () => {
+  await test.step('a reaction, which its author sees before the server has it', async () => {
+    await member.route(/setReaction/, async (route) => {
+      await expect(member.getByRole('checkbox', { name: '🔥 1' })).toBeChecked();
+      await route.continue();
+    });
     await pressAndHold(getMessage(member, text));
     await member.getByRole('checkbox', { name: '🔥' }).click();
 

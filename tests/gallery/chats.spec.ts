@@ -100,7 +100,7 @@ test('group chat', async ({ page, texts, locale, captureScreen }) => {
 test('group info', async ({ page, texts, locale, captureScreen }) => {
   const { group } = getSamples(locale);
   await getChatRow(page, group).click();
-  await getButton(page, new RegExp(`^${group} \\d`)).click();
+  await getButton(page, new RegExp(`^${group} \\d+ `)).click();
   await captureScreen('chat-group-info');
 
   await getButton(page, texts.chats.group.rename).click();

@@ -91,7 +91,7 @@ export function DraftStrips({ chat, draft: { edit, replyToId, file }, rows }: Dr
   if (edit) {
     return (
       <Strip
-        leading={<Icon name="pencil" color="link" />}
+        leading={<Icon name="create" color="link" />}
         cancelLabel={t('chats.composer.cancelEdit')}
         onCancel={() => updateDraft(chat, { edit: null })}
       >

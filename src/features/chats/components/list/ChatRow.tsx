@@ -7,7 +7,7 @@ import { createStyles, radius, spacing } from '@/shared/theme';
 import { Avatar, Badge, Icon, Text, Touchable } from '@/shared/ui';
 import type { Chat } from '@domain/chats';
 
-import { SwipeActions } from './SwipeActions';
+import { setOpenRow, SwipeActions } from './SwipeActions';
 import { useChatIdentity } from '../../hooks/useChatIdentity';
 import { useChatPreview } from '../../hooks/useChatPreview';
 import { useChatSettings } from '../../hooks/useChatSettings';
@@ -78,7 +78,10 @@ export const ChatRow = memo(function ChatRow({
           onAccessibilityAction={({ nativeEvent }) =>
             (nativeEvent.actionName === 'pin' ? pin : mute).onPress()
           }
-          onPress={() => onPress(chat.id)}
+          onPress={() => {
+            setOpenRow(null);
+            onPress(chat.id);
+          }}
           onLongPress={() => {
             playHaptic();
             onLongPress(chat);

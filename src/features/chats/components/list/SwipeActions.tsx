@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -13,6 +13,16 @@ interface SwipeActionsProps {
   mute: ChatToggle;
   /** The row must be disabled while `isSwiping`, or the release presses it. */
   children: (isSwiping: boolean) => ReactNode;
+}
+
+type RowRef = RefObject<SwipeableMethods | null>;
+
+let openRowRef: RowRef | null = null;
+
+/** At most one row is open: this closes the previous one. */
+export function setOpenRow(rowRef: RowRef | null): void {
+  if (openRowRef !== rowRef) openRowRef?.current?.close();
+  openRowRef = rowRef;
 }
 
 /** Reveals a row's toggles on a swipe. A screen reader gets them as the row's accessibility actions. */
@@ -50,7 +60,10 @@ export function SwipeActions({ chatId, pin, mute, children }: SwipeActionsProps)
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedChatId(chatId)}
+      onSwipeableOpenStartDrag={() => {
+        setOpenRow(swipeableRef);
+        setSwipedChatId(chatId);
+      }}
       onSwipeableOpen={() => setSwipedChatId(undefined)}
       onSwipeableClose={() => setSwipedChatId(undefined)}
       renderRightActions={(_progress, _translation, { close }) => (

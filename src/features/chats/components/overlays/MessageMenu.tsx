@@ -83,7 +83,7 @@ export function MessageMenu({ chat, message, status, onClose }: MessageMenuProps
         },
         canEdit && {
           label: t('common.edit'),
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           onPress: () => startEdit(chat, message),
         },
         Object.keys(message.reactions).length > 0 && {

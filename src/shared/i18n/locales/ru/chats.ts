@@ -34,7 +34,7 @@ export const chats: RussianTranslation<typeof english> = {
     unmute: 'Со звуком',
     pinned: 'Закреплён',
     muted: 'Без звука',
-    muteHint: 'Об упоминаниях сообщим',
+    muteHint: 'Кроме упоминаний',
   },
   conversation: {
     title: 'Чат',
