@@ -1,7 +1,7 @@
 import { PostScreen } from './screens/PostScreen';
 
-export { COVER_ASPECT_RATIO } from './components/cards/NewsCard';
 export { PostArticle } from './components/detail/PostArticle';
+export { PostCover } from './components/PostCover';
 export { usePost } from './hooks/usePosts';
 export { HomeScreen } from './screens/HomeScreen';
 

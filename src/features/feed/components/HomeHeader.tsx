@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { NotificationBell } from '@/features/notifications';
 import { useDateFormat } from '@/shared/i18n';
@@ -8,6 +8,9 @@ import { spacing } from '@/shared/theme';
 import { BrandHeader, Text } from '@/shared/ui';
 import { useNow } from '@/shared/useNow';
 import { getFirstName } from '@domain/employees';
+
+/** In a narrower window the salutation would wrap at the display size. */
+const DISPLAY_TEXT_MIN_WIDTH = 360;
 
 function getDayPeriod(instant: number) {
   const hour = new Date(instant).getHours();
@@ -20,6 +23,7 @@ export function HomeHeader() {
   const { formatFullDate } = useDateFormat();
   const name = getFirstName(useCurrentEmployee().fullName);
   const now = useNow();
+  const { width } = useWindowDimensions();
 
   return (
     <BrandHeader>
@@ -30,7 +34,7 @@ export function HomeHeader() {
           </Text>
           <Text
             role="heading"
-            variant="display"
+            variant={width < DISPLAY_TEXT_MIN_WIDTH ? 'title' : 'display'}
             color="onPrimary"
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}

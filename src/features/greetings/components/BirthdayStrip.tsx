@@ -5,7 +5,7 @@ import { type Contact, ContactAvatar } from '@/features/contacts';
 import { useAppNavigation } from '@/shared/routes';
 import { useCurrentEmployee } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { Card, Icon, Section, Text } from '@/shared/ui';
+import { Card, Icon, Section, Text, useIsWide } from '@/shared/ui';
 
 import { useBirthdayContacts } from '../hooks/useBirthdayContacts';
 import { useSentGreetings } from '../hooks/useGreetings';
@@ -50,6 +50,8 @@ export function BirthdayStrip() {
   const { t } = useTranslation();
   const contacts = useBirthdayContacts();
   const sentGreetings = useSentGreetings();
+  // On a phone the cards scroll to the screen's edge; on a tablet, to the column's.
+  const overflowWidth = useIsWide() ? 0 : spacing.lg;
   if (contacts.length === 0) return null;
 
   return (
@@ -57,8 +59,8 @@ export function BirthdayStrip() {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        style={styles.scroll}
-        contentContainerStyle={styles.cards}
+        style={[styles.scroll, { marginHorizontal: -overflowWidth }]}
+        contentContainerStyle={[styles.cards, { paddingHorizontal: overflowWidth }]}
       >
         {contacts.map((contact) => (
           <BirthdayCard
@@ -73,8 +75,8 @@ export function BirthdayStrip() {
 }
 
 const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -spacing.lg, marginBottom: spacing.lg },
-  cards: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroll: { marginBottom: spacing.lg },
+  cards: { gap: spacing.sm },
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -34,6 +34,7 @@ export function ServiceTiles() {
       {REQUEST_TILES.map(({ type, routeName }) => (
         <Card
           key={type}
+          padding="none"
           style={[styles.tile, { flexBasis }]}
           onPress={() => navigation.navigate(routeName)}
         >
@@ -42,6 +43,7 @@ export function ServiceTiles() {
         </Card>
       ))}
       <Card
+        padding="none"
         style={[styles.tile, styles.wideTile]}
         onPress={() => navigation.navigate('QuestionForm')}
       >
@@ -55,7 +57,13 @@ export function ServiceTiles() {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, gap: spacing.md, paddingRight: spacing.xs, borderRadius: radius.tile },
+  tile: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingRight: spacing.xxs,
+    borderRadius: radius.tile,
+  },
   wideTile: {
     width: '100%',
     flexDirection: 'row',

@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PostCover } from '@/features/feed';
 import { useAction } from '@/shared/data';
 import { pickImage, uploadFile } from '@/shared/files';
 import { spacing } from '@/shared/theme';
 import { Card, IconBox, IconButton, ListRow, ProgressBar } from '@/shared/ui';
-
-import { CoverPreview } from '../PostPreview';
 
 const COVER_MAX_DIMENSION = 1600;
 
@@ -36,7 +35,7 @@ export function CoverField({ postId, value, onChange, onUploadingChange }: Cover
     <Card padding="none">
       {value ? (
         <>
-          <CoverPreview path={value} />
+          <PostCover path={value} />
           <View style={styles.buttons}>
             <IconButton
               icon="image-outline"

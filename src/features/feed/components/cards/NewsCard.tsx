@@ -2,12 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDateFormat } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
-import { Card, RemoteImage, Text } from '@/shared/ui';
+import { Card, Text } from '@/shared/ui';
 import type { Post } from '@domain/posts';
 
 import { MustReadChip } from '../MustReadChip';
-
-export const COVER_ASPECT_RATIO = 7 / 3;
+import { PostCover } from '../PostCover';
 
 /** Longer than two lines on a tablet. Laying out a whole body would slow scrolling. */
 const EXCERPT_LENGTH = 400;
@@ -16,7 +15,7 @@ export function NewsCard({ post, onPress }: { post: Post; onPress: () => void })
   const { formatDateTime } = useDateFormat();
   return (
     <Card padding="none" onPress={onPress}>
-      {post.coverUrl !== null && <RemoteImage path={post.coverUrl} style={styles.cover} />}
+      {post.coverUrl !== null && <PostCover path={post.coverUrl} />}
       <View style={styles.texts}>
         {post.mustRead && <MustReadChip postId={post.id} />}
         <Text variant={post.coverUrl ? 'cardTitle' : 'headline'}>{post.title}</Text>
@@ -32,6 +31,5 @@ export function NewsCard({ post, onPress }: { post: Post; onPress: () => void })
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: COVER_ASPECT_RATIO },
   texts: { gap: 6, padding: spacing.md },
 });

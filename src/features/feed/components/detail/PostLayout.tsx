@@ -22,7 +22,10 @@ import {
   RemoteImage,
   ScrollContent,
   useGoBack,
+  useIsWide,
 } from '@/shared/ui';
+
+import { PostCover } from '../PostCover';
 
 const COVER_HEIGHT_RATIO = 0.64;
 const COVER_MAX_HEIGHT = 380;
@@ -59,19 +62,23 @@ function CoverControls() {
   );
 }
 
-/** Scrolls `children` on a sheet under the cover. The header appears once the cover is scrolled out. */
+/** On a phone, the cover takes the header's place until it is scrolled out. */
 export function PostLayout({ title, coverUrl, children }: PostLayoutProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const coverHeight = Math.min(useWindowDimensions().width * COVER_HEIGHT_RATIO, COVER_MAX_HEIGHT);
   const headerOffset = coverHeight - radius.sheet - top - size.touchTarget;
+  const isWide = useIsWide();
   const [isHeaderVisible, setIsHeaderVisible] = useState(false);
 
-  if (coverUrl === null) {
+  if (coverUrl === null || isWide) {
     return (
       <>
         <Header title={title} />
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent>
+          {coverUrl !== null && <PostCover path={coverUrl} isRounded />}
+          {children}
+        </ScrollContent>
       </>
     );
   }

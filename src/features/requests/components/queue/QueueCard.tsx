@@ -14,6 +14,8 @@ import { useRequestDescription } from '../../hooks/useRequestDescription';
 import { REQUEST_TYPE_ICONS } from '../appearance';
 import { RequestStatusChip } from '../RequestStatusChip';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface QueueCardProps {
   request: ServiceRequest;
   isSelected: boolean;
@@ -49,7 +51,7 @@ export const QueueCard = memo(function QueueCard({ request, isSelected, onPress 
       <View style={[styles.row, styles.description]}>
         <Icon name={typeIcon.name} size={16} color={typeIcon.tint} />
         <Text variant="label" weight="regular" style={styles.text}>
-          {`${title} · ${details}`}
+          {`${title} · ${details.replaceAll(' ', NO_BREAK_SPACE)}`}
         </Text>
       </View>
       {assignee && (
