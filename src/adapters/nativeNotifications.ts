@@ -29,8 +29,9 @@ async function createAndroidChannel(): Promise<void> {
 function getPermissionStatus(
   response: Notifications.NotificationPermissionsStatus,
 ): PermissionStatus {
-  if (response.granted) return 'granted';
-  return response.canAskAgain ? 'undetermined' : 'denied';
+  if (response.status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  // On Android `granted` stays true when the user has switched the app's notifications off.
+  return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 export const nativeNotifications: NotificationAdapter = {
