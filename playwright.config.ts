@@ -44,15 +44,24 @@ export default defineConfig({
     locale: 'en',
     timezoneId: 'Europe/Moscow',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // After a transport error the Firestore SDK probes a Google address.
+      args: [
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+        '--no-proxy-server',
+      ],
+    },
   },
   webServer: {
-    command: `sirv dev/dist --single --dev --quiet --host ${LOOPBACK_HOST} --port ${previewPort}`,
+    command: `sirv dev/dist --single --dev --etag --quiet --host ${LOOPBACK_HOST} --port ${previewPort}`,
     url: baseURL,
     reuseExistingServer: true,
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'faults', testDir: 'tests/faults' },
+    { name: 'benchmark', testDir: 'benchmarks', timeout: 30 * 60_000 },
     ...GALLERY_VARIANTS.map(({ name, width, height, ...options }, index) => ({
       name,
       testDir: 'tests/gallery',

@@ -18,7 +18,7 @@ function storeRawBody(request: IncomingMessage, _response: unknown, rawBody: Buf
 }
 
 /** Serves the real functions over HTTP from this process, on the test's database and fakes. */
-export async function startFunctionsServer() {
+export async function startFunctionsServer({ hasTriggers = true } = {}) {
   const app = express().use(
     express.json({ verify: storeRawBody, limit: '32mb' }),
     express.raw({ verify: storeRawBody, limit: '32mb', type: '*/*' }),
@@ -32,13 +32,13 @@ export async function startFunctionsServer() {
   const server = app.listen(0, LOOPBACK_HOST);
   server.keepAliveTimeout = 0;
   await once(server, 'listening');
-  const stopTriggers = startTriggers();
+  const stopTriggers = hasTriggers ? startTriggers() : undefined;
   const functionsUrl = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
 
   return {
     address: { ...getEmulatorAddress(LOOPBACK_HOST), projectId, functionsUrl },
     stop() {
-      stopTriggers();
+      stopTriggers?.();
       server.closeAllConnections();
       server.close();
     },

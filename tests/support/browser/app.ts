@@ -2,14 +2,11 @@ import { type BrowserContext, expect, type Page } from '@playwright/test';
 
 import { en } from '@/shared/i18n/resources';
 
-import { LOOPBACK_HOST } from '../../../dev/emulators';
+import type { BackendAddress } from '../../../dev/emulators';
 
-/** After a transport error the Firestore SDK probes a Google address. */
-export function blockExternalRequests(context: BrowserContext) {
-  return context.route(
-    ({ protocol, hostname }) => protocol.startsWith('http') && hostname !== LOOPBACK_HOST,
-    (route) => route.abort(),
-  );
+/** Points the preview at a backend other than the emulators' own project. */
+export function connectToBackend(context: BrowserContext, address: BackendAddress) {
+  return context.addInitScript((value) => (globalThis.artelBackendAddress = value), address);
 }
 
 /** Screens lower in the stack stay in the page, so a text query must skip what is hidden. */

@@ -9,7 +9,7 @@ import { PORTS } from '../../../dev/emulators';
 import { startSmtpServer } from '../../../dev/smtpServer';
 import { resetBackend, sentMails } from '../backend';
 import type { TestEmployee } from '../employees';
-import { blockExternalRequests, signIn } from './app';
+import { signIn } from './app';
 
 interface TestFixtures {
   /** Opens the app on another device, signed in as `employee`. */
@@ -28,9 +28,8 @@ export const test = baseTest.extend<TestFixtures & { emptyCompany: void }, { smt
   ],
 
   emptyCompany: [
-    async ({ context }, runTest) => {
+    async ({}, runTest) => {
       await resetBackend();
-      await blockExternalRequests(context);
       await runTest();
     },
     { auto: true },
@@ -41,7 +40,6 @@ export const test = baseTest.extend<TestFixtures & { emptyCompany: void }, { smt
     await runTest(async (employee, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      await blockExternalRequests(context);
       const page = await context.newPage();
       await signIn(page, employee);
       return page;

@@ -8,7 +8,7 @@ import { getSeedEmployeeId, type Login } from '../../../dev/seed/people';
 import testAccounts from '../../../dev/testAccounts.json';
 import { db, loadRules, resetBackend, services } from '../backend';
 import { startFunctionsServer, unavailableFunctions } from '../functionsServer';
-import { blockExternalRequests, signIn } from './app';
+import { connectToBackend, signIn } from './app';
 
 /** Longer than the app's transitions. */
 const SETTLE_DELAY_MS = 600;
@@ -47,11 +47,7 @@ export const test = baseTest.extend<GalleryFixtures>({
     unavailableFunctions.clear();
     const functionsServer = await startFunctionsServer();
 
-    await blockExternalRequests(context);
-    await context.addInitScript(
-      (address) => (globalThis.artelBackendAddress = address),
-      functionsServer.address,
-    );
+    await connectToBackend(context, functionsServer.address);
     await emulateSafeArea(page, viewport?.width ?? 0);
     await runTest(page);
     functionsServer.stop();
