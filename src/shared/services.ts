@@ -1,4 +1,4 @@
-import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type FirebaseOptions, initializeApp, setLogLevel } from 'firebase/app';
 import { type Auth, initializeAuth } from 'firebase/auth';
 import {
   type Firestore,
@@ -6,6 +6,10 @@ import {
   memoryEagerGarbageCollector,
   memoryLocalCache,
 } from 'firebase/firestore';
+import {
+  type Firestore as LiteFirestore,
+  getFirestore as getLiteFirestore,
+} from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 import type { Adapters } from '@/adapters/types';
@@ -20,6 +24,8 @@ interface ServiceOptions {
 interface Services extends Adapters {
   auth: Auth;
   db: Firestore;
+  /** Sends each operation as one HTTP request, with no cache and no queue of its own. */
+  liteDb: LiteFirestore;
   functions: Functions;
   functionsUrl: string;
 }
@@ -32,6 +38,8 @@ export function initializeServices({
   functionsUrl,
   adapters,
 }: ServiceOptions): Services {
+  // Firestore logs a failed request as a warning, with its body, which can hold message text.
+  setLogLevel('error');
   const app = initializeApp(firebaseOptions);
   services = {
     ...adapters,
@@ -40,6 +48,7 @@ export function initializeServices({
     db: initializeFirestore(app, {
       localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
     }),
+    liteDb: getLiteFirestore(app),
     functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
