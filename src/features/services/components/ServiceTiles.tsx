@@ -60,8 +60,9 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     gap: spacing.md,
-    padding: spacing.lg,
-    paddingRight: spacing.xxs,
+    paddingVertical: spacing.lg,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radius.tile,
   },
   wideTile: {
