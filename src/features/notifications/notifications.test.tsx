@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { addInboxNotification, sendNotification } from '@functions/notifications';
 import { db, readDocument, services } from '@tests/support/backend';
 import { createTestEmployee } from '@tests/support/employees';
-import { device, tapNotification } from '@tests/support/phone/device';
+import { device, pickDateTime, tapNotification } from '@tests/support/phone/device';
 import { openTab, pressButton, pressControl, renderApp } from '@tests/support/phone/renderApp';
 
 const GREETING = { type: 'greeting', targetId: 'greeting-1', actorName: 'Oliver' } as const;
@@ -125,5 +125,17 @@ describe('settings', () => {
     await waitFor(async () =>
       expect(await readDocument(`employees/${id}/private/profile`)).toMatchObject(expectedFields),
     );
+  });
+
+  it('changes the start of quiet hours in the system picker', async () => {
+    await openHome();
+    await openTab('Profile');
+    await pressButton('Notifications');
+    await pressControl('switch', 'Quiet hours');
+
+    await pressButton('Start');
+    pickDateTime(new Date('2027-01-12T21:30'));
+
+    expect(await screen.findByText('21:30')).toBeOnTheScreen();
   });
 });

@@ -16,7 +16,10 @@ function getContrastRatio(...pair: [string, string]) {
 }
 
 const BACKGROUNDS_BY_TEXT_COLOR = [
-  ['text', ['background', 'surface', 'field', 'chatBackground', 'outgoingBubble']],
+  [
+    'text',
+    ['background', 'surface', 'field', 'selectedSegment', 'chatBackground', 'outgoingBubble'],
+  ],
   ['muted', ['background', 'surface', 'field', 'skeleton', 'chatBackground', 'outgoingBubble']],
   ['accent', ['background', 'surface']],
   ['link', ['background', 'surface', 'outgoingBubble']],

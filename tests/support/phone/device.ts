@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
-import { AppState, type AppStateStatus, Dimensions } from 'react-native';
+import { AppState, type AppStateStatus, Dimensions, Platform } from 'react-native';
 
 import { NativeDateTimePicker } from '@/adapters/NativeDateTimePicker';
 import type { Adapters, CalendarAdapter, CalendarEntry, PermissionStatus } from '@/adapters/types';
@@ -68,6 +69,17 @@ export function resetDevice() {
 
 export function tapNotification(payload: PushPayload) {
   act(() => tapListeners.forEach((listener) => listener(payload)));
+}
+
+/** Chooses `date` in the open system picker: a dialog on Android, a spinner in a sheet on iOS. */
+export function pickDateTime(date: Date) {
+  if (Platform.OS === 'android') {
+    const dialog = jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
+    act(() => dialog?.onValueChange?.({} as never, date));
+    return;
+  }
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, date);
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 }
 
 export function setWindowSize(width: number, height: number) {

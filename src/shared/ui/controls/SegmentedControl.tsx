@@ -49,5 +49,5 @@ const useStyles = createStyles(({ colors }) => ({
     padding: spacing.xs,
     borderRadius: radius.input - 2,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+  selected: { backgroundColor: colors.selectedSegment, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));
