@@ -211,7 +211,7 @@ test("a group's members see one another's actions", async ({ openApp }) => {
     const sheet = admin.getByRole('dialog', { name: 'Who has read' });
     await expect(sheet).toContainText(COLLEAGUE_NAME);
     await expect(sheet).not.toContainText(group.newestMember.fullName);
-    await getButton(admin, 'Close').click();
+    await sheet.getByRole('button', { name: 'Close' }).click();
   });
 
   await test.step('a new title', async () => {

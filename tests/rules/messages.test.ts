@@ -11,7 +11,12 @@ import {
   MESSAGE_MAX_LENGTH,
 } from '@domain/messages';
 import { db } from '@tests/support/backend';
-import { createTestGroup, PDF_ATTACHMENT, uploadTestAttachment } from '@tests/support/chats';
+import {
+  addTestMessage,
+  createTestGroup,
+  PDF_ATTACHMENT,
+  uploadTestAttachment,
+} from '@tests/support/chats';
 import { createTestEmployee, updateEmployee } from '@tests/support/employees';
 import { expectAllowed, expectDenied, getClientDb } from '@tests/support/rules';
 
@@ -69,6 +74,16 @@ describe('creating a message', () => {
 
     await expectDenied(createMessage(member, chatId, fields));
   });
+
+  it.each([{ text: 'Hello' }, { text: '', deleted: true }])(
+    'denies a repeated write over a message with %j',
+    async (fields) => {
+      const { chatId, member } = await createTestGroup();
+      const id = await addTestMessage(chatId, member, fields);
+
+      await expectDenied(createMessage(member, chatId, {}, id));
+    },
+  );
 
   it('denies an id that is not a UUID v4', async () => {
     const { chatId, member } = await createTestGroup();

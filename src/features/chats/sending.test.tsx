@@ -23,6 +23,7 @@ import { createTestMessage } from '@tests/support/messages';
 import {
   findMessage,
   openChat,
+  openMessageMenu,
   renderChatList,
   renderDirectChat,
   sendMessage,
@@ -38,7 +39,7 @@ import {
   restartApp,
 } from '@tests/support/phone/renderApp';
 
-import { createMessage } from './api/messagesApi';
+import { createMessage } from './api/messageWritesApi';
 import { getUnsentMessageCount, messageQueue } from './queue/messageQueue';
 
 jest.mock('expo-document-picker');
@@ -251,7 +252,7 @@ describe('privacy', () => {
     expect(await readMessageTexts(chatId)).toEqual(['Secret history', 'Secret late']);
   });
 
-  it('puts no message text in a log, a crash report or a push, also when a send is denied', async () => {
+  it('puts no message text in a log, a crash report or a push, also when a write is denied', async () => {
     const secretText = randomUUID();
     const logMethods = ['debug', 'log', 'info', 'warn', 'error'] as const;
     logSpies.push(
@@ -266,6 +267,11 @@ describe('privacy', () => {
     await db.doc(`chats/${chatId}/members/${employee.id}`).delete();
     await sendMessage(`Denied ${secretText}`);
     await screen.findByText(RETRY_LABEL);
+    await openMessageMenu(`Sent ${secretText}`);
+    await pressButton('Edit');
+    await fillField('Message', `Edited ${secretText}`);
+    await pressButton('Save');
+    await screen.findByText('A message can be edited for 24 hours.');
 
     const outputs = [
       logSpies.map((spy) => spy.mock.calls),

@@ -9,7 +9,7 @@ import { countCodePoints } from '@domain/fields';
 import { EMPTY_MESSAGE_FIELDS, MESSAGE_MAX_LENGTH } from '@domain/messages';
 
 import { findMentionIds } from './mentions';
-import { editMessage } from '../api/messagesApi';
+import { editMessage } from '../api/messageWritesApi';
 import { getPeerId } from '../list/chatList';
 import { messageQueue } from '../queue/messageQueue';
 import { type Draft, EMPTY_DRAFT, getDraft, updateDraft } from '../store/draftStore';

@@ -4,7 +4,7 @@ import { playHaptic, showError } from '@/shared/feedback';
 import { useCurrentEmployee } from '@/shared/session';
 import { type Message, type Reaction, replaceReaction } from '@domain/messages';
 
-import { setReaction } from '../api/messagesApi';
+import { setReaction } from '../api/messageWritesApi';
 import type { MessageRowData } from '../history/messageRows';
 
 interface OptimisticReaction {

@@ -11,7 +11,7 @@ import { DomainError, type ErrorReason } from '@domain/errors';
 
 import { createMessageQueue, type QueueEntry, queueStateSchema } from './createMessageQueue';
 import { openDirectChat } from '../api/chatsApi';
-import { createMessage } from '../api/messagesApi';
+import { createMessage } from '../api/messageWritesApi';
 import { deleteStoredFile } from '../composer/attachments';
 import { useChatListStore } from '../store/chatListStore';
 

@@ -11,7 +11,7 @@ import type { Chat } from '@domain/chats';
 import { isWithinEditWindow, type Message } from '@domain/messages';
 
 import { ReactionBar } from './ReactionBar';
-import { deleteMessage } from '../../api/messagesApi';
+import { deleteMessage } from '../../api/messageWritesApi';
 import { isUnsent, type MessageStatus } from '../../history/messageRows';
 import { useMessageActions } from '../../hooks/useMessageActions';
 import { useMessageSummary } from '../../hooks/useMessageSummary';
