@@ -174,6 +174,22 @@ describe('the conversation', () => {
     expect(screen.getByLabelText(/^Read, /).props === expectedProps).toBe(true);
   });
 
+  it('opens a photo in a viewer that zooms without a gesture', async () => {
+    const attachment = {
+      kind: 'photo',
+      name: 'photo.jpg',
+      contentType: 'image/jpeg',
+      width: 800,
+      height: 600,
+    } as const;
+    await renderDirectChat([{ attachment }]);
+
+    await pressButton('Photo');
+    await pressButton('Zoom in');
+
+    expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
+  });
+
   it('finds matches beyond the loaded page and steps through them', async () => {
     await renderDirectChat([
       { text: 'Отчёт готов' },
