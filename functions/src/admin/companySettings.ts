@@ -4,8 +4,9 @@ import { type CompanySettings, companySettingsSchema, splitDomains } from '@doma
 import { allowedDomainsSchema, companySchema } from '@domain/company';
 import { parseOptionalDocument } from '@domain/documents';
 
-import { defineCallable } from '../shared/callable';
 import { addAuditEvent } from './auditLog';
+import { defineCallable } from '../shared/callable';
+import { getCompanyRef } from '../shared/company';
 
 /** Creates or updates both `config` documents, and returns which of them changed. */
 export async function writeCompanySettings(
@@ -15,7 +16,7 @@ export async function writeCompanySettings(
 ) {
   const { name, timeZone } = settings;
   const domains = splitDomains(settings.domains);
-  const companyRef = db.doc('config/company');
+  const companyRef = getCompanyRef(db);
   const domainsRef = db.doc('config/domains');
   const company = parseOptionalDocument(companySchema, await transaction.get(companyRef));
   const allowedDomains = parseOptionalDocument(

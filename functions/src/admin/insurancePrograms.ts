@@ -2,15 +2,16 @@ import { PROGRAMS_MAX_COUNT, programTargetSchema, saveInsuranceProgramSchema } f
 import { type Company, companySchema } from '@domain/company';
 import { parseDocument } from '@domain/documents';
 
-import { type CallerContext, defineCallable } from '../shared/callable';
-import { createError } from '../shared/errors';
 import { addAuditEvent } from './auditLog';
+import { type CallerContext, defineCallable } from '../shared/callable';
+import { getCompanyRef } from '../shared/company';
+import { createError } from '../shared/errors';
 
 type Programs = Company['insurancePrograms'];
 
 function updatePrograms(context: CallerContext, getNewPrograms: (programs: Programs) => Programs) {
   return context.db.runTransaction(async (transaction) => {
-    const companyRef = context.db.doc('config/company');
+    const companyRef = getCompanyRef(context.db);
     const company = parseDocument(companySchema, await transaction.get(companyRef));
     const insurancePrograms = getNewPrograms(company.insurancePrograms);
     if (insurancePrograms.length > PROGRAMS_MAX_COUNT) {

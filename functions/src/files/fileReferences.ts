@@ -29,6 +29,27 @@ export function markFileUnreferenced(db: Firestore, transaction: Transaction, pa
   transaction.update(db.doc(path), { unreferencedSince: FieldValue.serverTimestamp() });
 }
 
+interface FileReplacement extends Pick<FileMetadata, 'purpose' | 'parentId'> {
+  previousPath: string | null;
+  newPath: string | null;
+}
+
+/**
+ * Moves a parent's reference from `previousPath` to `newPath`. Returns the metadata of the newly
+ * referenced file, if any. Call it after the transaction's other reads and before its other writes.
+ */
+export async function replaceFileReference(
+  db: Firestore,
+  transaction: Transaction,
+  { previousPath, newPath, ...parent }: FileReplacement,
+): Promise<FileMetadata | null> {
+  if (newPath === previousPath) return null;
+  const newFile = newPath ? await requireUploadedFile(db, transaction, newPath, parent) : null;
+  if (newPath) markFileReferenced(db, transaction, newPath);
+  if (previousPath) markFileUnreferenced(db, transaction, previousPath);
+  return newFile;
+}
+
 /** Deletes each file, complete or not, that no document has referenced for 7 days. */
 export async function deleteUnreferencedFiles(db: Firestore): Promise<void> {
   const cutoff = Timestamp.fromMillis(Date.now() - millisecondsInWeek);

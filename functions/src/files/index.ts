@@ -5,7 +5,12 @@ import { deleteUnreferencedFiles } from './fileReferences';
 import { handleFileRequest } from './handleFileRequest';
 import type { Services } from '../shared/services';
 
-export { markFileReferenced, markFileUnreferenced, requireUploadedFile } from './fileReferences';
+export {
+  markFileReferenced,
+  markFileUnreferenced,
+  replaceFileReference,
+  requireUploadedFile,
+} from './fileReferences';
 export { deleteFile } from './fileStore';
 
 export function createFileFunctions(services: Services) {

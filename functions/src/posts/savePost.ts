@@ -1,4 +1,4 @@
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import {
   getPostStatus,
@@ -9,7 +9,7 @@ import {
   savePostSchema,
 } from '@domain/posts';
 
-import { markFileReferenced, markFileUnreferenced, requireUploadedFile } from '../files';
+import { replaceFileReference } from '../files';
 import { findPost, getPostRef } from './postStore';
 import { defineCallable } from '../shared/callable';
 import { createError } from '../shared/errors';
@@ -21,20 +21,6 @@ function assertIsUnchanged(post: Post | null, { postId, expectedRevision, editId
     const message = `Post has changed: postId=${postId}, revision=${revision}, expectedRevision=${expectedRevision}`;
     throw createError('failed-precondition', 'postChanged', message);
   }
-}
-
-async function replaceCover(
-  db: Firestore,
-  transaction: Transaction,
-  post: Post | null,
-  { postId, coverUrl }: SavePostInput,
-): Promise<void> {
-  if (coverUrl === post?.coverUrl) return;
-  if (coverUrl) {
-    await requireUploadedFile(db, transaction, coverUrl, { purpose: 'cover', parentId: postId });
-    markFileReferenced(db, transaction, coverUrl);
-  }
-  if (post?.coverUrl) markFileUnreferenced(db, transaction, post.coverUrl);
 }
 
 /** Returns the document that replaces `previousPost`, which is null for a new post. */
@@ -66,7 +52,12 @@ export const savePost = defineCallable(
       const postRef = getPostRef(db, input.postId);
       const previousPost = await findPost(transaction, postRef);
       assertIsUnchanged(previousPost, input);
-      await replaceCover(db, transaction, previousPost, input);
+      await replaceFileReference(db, transaction, {
+        purpose: 'cover',
+        parentId: input.postId,
+        previousPath: previousPost?.coverUrl ?? null,
+        newPath: input.coverUrl,
+      });
 
       const document = createPostDocument(input, caller.id, previousPost);
       transaction.set(postRef, document);

@@ -4,7 +4,7 @@ import { parseDocument } from '@domain/documents';
 import { employeeSchema } from '@domain/employees';
 import { setPhotoSchema } from '@domain/profile';
 
-import { markFileReferenced, markFileUnreferenced, requireUploadedFile } from '../files';
+import { replaceFileReference } from '../files';
 import { defineCallable } from '../shared/callable';
 import { getEmployeeRef } from '../shared/employees';
 
@@ -13,20 +13,15 @@ export const setPhoto = defineCallable(
   ({ db, caller }, { photoUrl }) =>
     db.runTransaction(async (transaction) => {
       const employeeRef = getEmployeeRef(db, caller.id);
-      const previousUrl = parseDocument(
-        employeeSchema,
-        await transaction.get(employeeRef),
-      ).photoUrl;
-      if (photoUrl === previousUrl) return;
+      const employee = parseDocument(employeeSchema, await transaction.get(employeeRef));
+      if (photoUrl === employee.photoUrl) return;
 
-      if (photoUrl) {
-        await requireUploadedFile(db, transaction, photoUrl, {
-          purpose: 'photo',
-          parentId: caller.id,
-        });
-        markFileReferenced(db, transaction, photoUrl);
-      }
-      if (previousUrl) markFileUnreferenced(db, transaction, previousUrl);
+      await replaceFileReference(db, transaction, {
+        purpose: 'photo',
+        parentId: caller.id,
+        previousPath: employee.photoUrl,
+        newPath: photoUrl,
+      });
       transaction.update(employeeRef, { photoUrl, updatedAt: FieldValue.serverTimestamp() });
     }),
 );

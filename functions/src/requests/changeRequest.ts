@@ -1,7 +1,7 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
-import type { NotificationContent, NotificationType } from '@domain/notifications';
-import type { RequestStatus, ServiceRequest } from '@domain/requests';
+import { type NotificationContent, REQUEST_NOTIFICATION_TYPES } from '@domain/notifications';
+import type { ServiceRequest } from '@domain/requests';
 import { getTransitionSteps, type RequestStep } from '@domain/requestTransitions';
 
 import { addInboxNotification, sendNotification } from '../notifications';
@@ -12,16 +12,9 @@ import { createError, createNotFoundError } from '../shared/errors';
 type RequestChanges = Pick<ServiceRequest, 'status'> &
   Partial<Pick<ServiceRequest, 'assigneeId' | 'hrComment' | 'documentUrl' | 'documentInfo'>>;
 
-const NOTIFICATION_TYPES: Partial<Record<RequestStatus, NotificationType>> = {
-  in_progress: 'requestInProgress',
-  ready: 'requestReady',
-  rejected: 'requestRejected',
-  cancelled: 'requestCancelled',
-};
-
 function getNotifications(requestId: string, steps: RequestStep[]): NotificationContent[] {
   return steps.flatMap(({ toStatus }) => {
-    const type = NOTIFICATION_TYPES[toStatus];
+    const type = REQUEST_NOTIFICATION_TYPES[toStatus];
     return type ? { type, targetId: requestId } : [];
   });
 }
