@@ -2,7 +2,6 @@
 const brandColors = {
   primary: '#D32F35',
   gradientEnd: '#A11D3B',
-  logo: '#C62A37',
   onPrimary: '#FFFFFF',
   /** A control's fill on the header gradient. */
   onPrimaryFill: 'rgba(0, 0, 0, 0.22)',

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { StateIllustration } from './StateIllustration';
 import { getErrorMessage, getErrorReason } from '../../errors';
-import { radius, spacing, type TintName, useTheme } from '../../theme';
-import { Icon, type IconName } from '../content/Icon';
+import { spacing, type TintName } from '../../theme';
+import type { IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 
@@ -16,14 +17,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tint = 'red', title, description, action }: EmptyStateProps) {
-  const backgroundColor = useTheme().tints[tint].fill;
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <View style={[styles.outerCircle, { backgroundColor }]} />
-        <View style={[styles.innerCircle, { backgroundColor }]}>
-          <Icon name={icon} size={40} color={tint} />
-        </View>
+        <StateIllustration icon={icon} tint={tint} iconSize={40} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -78,14 +75,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.xxl,
   },
-  illustration: { padding: 14, marginBottom: spacing.md },
-  outerCircle: { position: 'absolute', inset: 0, borderRadius: radius.full, opacity: 0.45 },
-  innerCircle: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-  },
+  illustration: { marginBottom: spacing.md },
   description: { maxWidth: 320, marginBottom: spacing.md },
 });

@@ -1,29 +1,20 @@
-import { useEffect } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
-import Svg, { Circle, Path } from 'react-native-svg';
 
+import { Confetti } from './Confetti';
+import { StateIllustration } from './StateIllustration';
 import { playHaptic } from '../../feedback';
-import { ANIMATION_DURATION_MS, spacing, type TintName, useTheme } from '../../theme';
-import { Icon, type IconName } from '../content/Icon';
+import { ANIMATION_DURATION_MS, spacing, type TintName } from '../../theme';
+import type { IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import { Footer } from '../layout/Footer';
 import { ScrollContent } from '../layout/Screen';
 import { useGoBack } from '../layout/splitSelection';
 
-const ILLUSTRATION_SIZE = 200;
-
-/** Short strokes around the illustration's circle, by tint. */
-const CONFETTI_PATHS = [
-  ['blue', 'M28 46l8 7M176 140h.1M118 190h.1'],
-  ['pink', 'M150 26l-5 9M14 112h.1M60 182l4-8'],
-  ['violet', 'M76 12l2 9M190 84l-9 2M24 154h.1'],
-  ['cyan', 'M114 12h.1M156 170l-6-7M10 78h.1M176 50h.1'],
-] as const;
-
-interface SuccessStateProps {
+interface SuccessStateProps extends PropsWithChildren {
   icon?: IconName;
   tint?: TintName;
   title: string;
@@ -32,16 +23,16 @@ interface SuccessStateProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** Replaces a form's content once the form is sent. */
+/** Replaces a form's content once the form is sent. `children` go under the message. */
 export function SuccessState({
   icon = 'checkmark-circle',
   tint = 'green',
   title,
   description,
   action,
+  children,
 }: SuccessStateProps) {
   const { t } = useTranslation();
-  const { tints } = useTheme();
   const goBack = useGoBack();
 
   useEffect(() => {
@@ -54,24 +45,12 @@ export function SuccessState({
     <>
       <ScrollContent>
         <Animated.View entering={FadeIn.duration(ANIMATION_DURATION_MS)} style={styles.content}>
-          <Animated.View entering={ZoomIn.duration(ANIMATION_DURATION_MS)}>
-            <Svg aria-hidden width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE}>
-              <Circle cx="50%" cy="50%" r={68} fill={tints[tint].fill} opacity={0.45} />
-              <Circle cx="50%" cy="50%" r={52} fill={tints[tint].fill} />
-              {CONFETTI_PATHS.map(([confettiTint, path]) => (
-                <Path
-                  key={confettiTint}
-                  d={path}
-                  stroke={tints[confettiTint].text}
-                  strokeWidth={6}
-                  strokeLinecap="round"
-                  opacity={0.7}
-                />
-              ))}
-            </Svg>
-            <View style={styles.icon}>
-              <Icon name={icon} size={56} color={tint} />
-            </View>
+          <Animated.View
+            entering={ZoomIn.duration(ANIMATION_DURATION_MS)}
+            style={styles.illustration}
+          >
+            <Confetti />
+            <StateIllustration icon={icon} tint={tint} iconSize={56} />
           </Animated.View>
           <Text role="heading" variant="display" align="center">
             {title}
@@ -80,6 +59,7 @@ export function SuccessState({
             {description}
           </Text>
         </Animated.View>
+        {children}
       </ScrollContent>
       <Footer>
         <Button label={t('common.done')} onPress={goBack} />
@@ -91,6 +71,12 @@ export function SuccessState({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  icon: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  illustration: {
+    width: 200,
+    height: 200,
+    marginBottom: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   description: { maxWidth: 320, marginBottom: spacing.lg },
 });
