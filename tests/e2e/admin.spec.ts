@@ -60,7 +60,7 @@ test('a registration approved in the console opens Home', async ({ page, openApp
   await getButton(page, 'Register').click();
   await fillField(page, 'Work e-mail', email);
   await getButton(page, 'Send code').click();
-  await expect(getVisibleText(page, 'Check your mail')).toBeVisible();
+  await expect(getVisibleText(page, 'Check your e-mail')).toBeVisible();
   await fillField(page, 'Verification code', getMailedCode(email));
   await fillField(page, 'First and last name', 'Nina Park');
   await fillField(page, 'Position', 'Designer');

@@ -14,7 +14,7 @@ export function createCodeMail(email: string, code: string, locale: Locale): Mai
       ],
     },
     ru: {
-      subject: 'Код подтверждения для Артели',
+      subject: 'Код подтверждения для «Артели»',
       paragraphs: [
         `Ваш код: ${code}`,
         `Введите его в приложении «Артель» в течение ${CODE_LIFETIME_MINUTES} минут. Никому его не сообщайте.`,

@@ -26,7 +26,7 @@ async function requestCode(linkName: string, email: string) {
 
 async function verifyEmail(linkName: string, email: string) {
   await requestCode(linkName, email);
-  await screen.findByText('Check your mail');
+  await screen.findByText('Check your e-mail');
   await fillField('Verification code', getMailedCode(email));
 }
 

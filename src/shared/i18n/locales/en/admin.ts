@@ -67,7 +67,8 @@ export const admin = {
     },
     reactivate: {
       title: 'Reactivate the account?',
-      message: '{{name}} will get access and the roles shown back, but not their groups.',
+      message:
+        '{{name}} will regain access and their roles, but will need to be added to groups again.',
       confirm: 'Reactivate',
     },
   },
@@ -82,9 +83,9 @@ export const admin = {
     subtitle: 'Name, domains and time zone',
     name: 'Company name',
     domains: 'Allowed e-mail domains',
-    domainsHint: 'One per line. Only these addresses can register or reset a password.',
+    domainsHint: 'One per line. Only addresses at these domains can register or reset a password.',
     timeZone: 'Time zone',
-    timeZoneHint: 'Birthdays change at midnight in this zone.',
+    timeZoneHint: 'Birthdays start at midnight in this time zone.',
     useDeviceTimeZone: 'Use my time zone',
   },
   programs: {
@@ -106,7 +107,7 @@ export const admin = {
     subtitle: 'Who changed what, and when',
     empty: {
       title: 'No changes yet',
-      description: 'Every action by an administrator is recorded here.',
+      description: 'Administrators’ actions will appear here.',
     },
     actions: {
       approve: 'Account approved',

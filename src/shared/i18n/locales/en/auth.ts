@@ -21,13 +21,13 @@ export const auth = {
     },
     resetPassword: {
       title: 'Reset your password',
-      description: 'We will send a code, then you choose a new password.',
+      description: 'We will e-mail you a code to set a new password.',
     },
     submit: 'Send code',
   },
   verifyCode: {
-    title: 'Check your mail',
-    description: `We sent a code to {{email}}. It works for ${CODE_LIFETIME_MINUTES} minutes.`,
+    title: 'Check your e-mail',
+    description: `We sent a code to {{email}}. It is valid for ${CODE_LIFETIME_MINUTES} minutes.`,
     code: 'Verification code',
     submit: 'Continue',
     resend: 'Send a new code',
@@ -45,14 +45,14 @@ export const auth = {
   },
   resetPassword: {
     title: 'Choose a new password',
-    description: 'This address has an account. A new password signs it out on other devices.',
+    description: 'You already have an account. A new password signs you out on other devices.',
     submit: 'Save password',
   },
   status: {
     pending: {
       title: 'Pending approval',
       description:
-        'An administrator is checking your details. We will e-mail you, and Artel will open here by itself.',
+        'An administrator is checking your details. We will e-mail you as soon as you have access.',
     },
     declined: {
       title: 'Registration declined',
@@ -62,17 +62,17 @@ export const auth = {
     deactivated: {
       title: 'Account deactivated',
       description:
-        'You no longer have access, and company data was removed from this phone. If that is a mistake, contact HR.',
+        'You no longer have access, and company data was removed from this device. If that is a mistake, contact HR.',
     },
   },
   errors: {
     workEmailRequired: 'Use your work e-mail',
     codeIncomplete: `Enter all ${CODE_LENGTH} digits`,
-    codeIncorrect: 'Wrong code. Check the latest mail.',
+    codeIncorrect: 'Wrong code. Check the latest e-mail.',
     codeExpired: 'This code no longer works. Send a new one.',
     codeAttemptsExceeded: 'Too many wrong attempts. Send a new code.',
     codeDailyLimitExceeded: 'Too many codes for this address. Try again tomorrow.',
-    mailFailed: 'We could not send the mail. Try again in a moment.',
+    mailFailed: 'We could not send the e-mail. Try again in a moment.',
     passwordTooShort: `Use at least ${PASSWORD_MIN_LENGTH} characters`,
     credentialsIncorrect: 'Wrong e-mail or password',
     passwordIncorrect: 'Wrong password',

@@ -13,11 +13,11 @@ export const editor = {
     draft: { title: 'No drafts', description: 'Only editors see a post until you publish it.' },
     scheduled: {
       title: 'Nothing scheduled',
-      description: 'Give a post a later publish time and it will wait here.',
+      description: 'Posts with a future publish time wait here until they go out.',
     },
     published: { title: 'Nothing published', description: 'Tell the company what is new.' },
   },
-  placeholder: { title: 'Choose a post', description: 'Its preview and actions open here.' },
+  placeholder: { title: 'Choose a post', description: 'Its preview and actions will open here.' },
   create: {
     title: 'New post',
     action: 'Create a post',
@@ -51,7 +51,7 @@ export const editor = {
     },
     delete: {
       title: 'Delete this post?',
-      message: 'The post and all responses to it will be gone for good.',
+      message: 'The post and all responses to it will be deleted permanently.',
     },
   },
   form: {
@@ -63,7 +63,7 @@ export const editor = {
     },
     bodyPlaceholder: 'An empty line starts a paragraph. Links become tappable.',
     addCover: 'Add a cover',
-    coverHint: 'A wide picture works best',
+    coverHint: 'A wide image works best',
     replaceCover: 'Replace the cover',
     removeCover: 'Remove the cover',
     uploadingCover: 'Uploading the cover',
@@ -74,7 +74,7 @@ export const editor = {
     mustReadHint: 'Everyone is asked to confirm',
     translation: 'Second language',
     translationHint: 'Readers get the version in their language',
-    translationLanguage: 'Language of the translation',
+    translationLanguage: 'Translation language',
   },
   conflict: {
     title: 'There is a newer version',

@@ -22,7 +22,7 @@ export const feed = {
     confirmedNotice: 'You have confirmed reading this',
   },
   rsvp: {
-    title: 'Your reply',
+    title: 'Your response',
     options: { going: 'Going', maybe: 'Maybe', not_going: 'Not going' },
     goingCount_one: '{{count}} person is going',
     goingCount_other: '{{count}} people are going',
@@ -33,10 +33,10 @@ export const feed = {
     added: 'Added to your calendar',
     permissionDenied: {
       title: 'No access to the calendar',
-      description: 'Allow it in the phone’s settings to add this event.',
+      description: 'Allow it in system settings to add events.',
     },
     noWritableCalendar: {
-      title: 'No calendar on this phone',
+      title: 'No calendar on this device',
       description: 'Add an account in the calendar app, then try again.',
     },
   },

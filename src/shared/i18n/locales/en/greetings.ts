@@ -22,8 +22,8 @@ export const greetings = {
     },
     submit: 'Send greeting',
   },
-  success: { title: 'Greeting sent', description: '{{name}} will find it in the app.' },
-  oncePerYear: 'Each colleague can get one greeting from you a year.',
+  success: { title: 'Greeting sent', description: '{{name}} will see it in the app.' },
+  oncePerYear: 'You can send each colleague one greeting a year.',
   errors: {
     alreadyCongratulated: 'Already congratulated',
     notBirthday: 'You can send a greeting on the birthday or the day after.',

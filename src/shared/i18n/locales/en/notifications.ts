@@ -10,8 +10,8 @@ export const notifications = {
   },
   permission: {
     undetermined: {
-      title: 'Hear about it first',
-      description: 'Get notified of messages, answers and ready documents.',
+      title: 'Do not miss an update',
+      description: 'Get notified about messages, answers and your requests.',
       action: 'Turn on notifications',
     },
     denied: {
@@ -24,7 +24,7 @@ export const notifications = {
   kinds: {
     messages: { title: 'Messages', description: 'Direct chats, groups and mentions' },
     requests: { title: 'Requests', description: 'Certificates and insurance' },
-    questions: { title: 'Answers', description: 'To your questions to management' },
+    questions: { title: 'Answers', description: 'From management' },
     greetings: { title: 'Greetings', description: 'On your birthday' },
   },
   quietHours: {

@@ -22,7 +22,7 @@ export const profile = {
   },
   signOut: {
     title: 'Sign out?',
-    message: 'Your drafts and saved data will be removed from this phone.',
+    message: 'Your drafts and saved data will be removed from this device.',
     unsentMessages_one:
       '{{count}} message has not been sent yet. It will be lost if you sign out now.',
     unsentMessages_other:
@@ -32,11 +32,11 @@ export const profile = {
     title: 'Security',
     protections: 'How your data is protected',
     transit: {
-      title: 'On the way',
-      description: 'Everything between your phone and the server is encrypted.',
+      title: 'In transit',
+      description: 'Everything between your device and the server is encrypted.',
     },
     device: {
-      title: 'On this phone',
+      title: 'On this device',
       description: 'Saved messages and drafts are encrypted, and erased when you sign out.',
     },
     chats: {

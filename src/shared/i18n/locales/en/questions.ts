@@ -39,8 +39,8 @@ export const questions = {
     subtitle: 'Questions to management',
     tabs: { sent: 'Unanswered', answered: 'Answered' },
     empty: {
-      sent: { title: 'Everything is answered', description: 'New questions will appear here.' },
-      answered: { title: 'No answers yet', description: 'Answered questions are kept here.' },
+      sent: { title: 'All questions answered', description: 'New questions will appear here.' },
+      answered: { title: 'No answers yet', description: 'Answered questions will appear here.' },
     },
     placeholder: { title: 'Choose a question', description: 'Read and answer it here.' },
   },

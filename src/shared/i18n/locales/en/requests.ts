@@ -23,11 +23,11 @@ export const requests = {
   },
   success: {
     title: 'Request submitted',
-    description: 'HR has it now. We will notify you at each step.',
+    description: 'HR has received it. We will notify you when its status changes.',
     open: 'View request',
   },
   certificate: {
-    kindLabel: 'Kind of certificate',
+    kindLabel: 'Certificate type',
     kinds: {
       employment: {
         label: 'Employment',
@@ -65,7 +65,7 @@ export const requests = {
     personCount_other: '{{count}} people',
     noPrograms: {
       title: 'No programs yet',
-      description: 'The company has not added its insurance programs. Ask HR when they open.',
+      description: 'The company has not added its insurance programs. Ask HR for details.',
     },
   },
   document: {
@@ -94,23 +94,26 @@ export const requests = {
     filters: { all: 'All', certificate: 'Certificates', insurance: 'Insurance', assigned: 'Mine' },
     searchPlaceholder: 'Search by employee',
     closeSearch: 'Close search',
-    assignee: 'Taken by {{name}}',
+    assignee: 'Assigned to {{name}}',
     ageMinutes: '{{minutes}} min',
     ageHours: '{{hours}} h',
     ageDays_one: '{{count}} day',
     ageDays_other: '{{count}} days',
     empty: { title: 'No requests here', description: 'Try another status or filter.' },
-    allDone: { title: 'All caught up', description: 'New requests appear here as they arrive.' },
+    allDone: { title: 'All caught up', description: 'New requests will appear here.' },
     employeeEmpty: { title: 'No requests', description: 'This employee has not submitted any.' },
-    placeholder: { title: 'Choose a request', description: 'Its details and actions open here.' },
+    placeholder: {
+      title: 'Choose a request',
+      description: 'Its details and actions will open here.',
+    },
   },
   process: {
     comment: 'Comment for the employee',
     commentPlaceholder: 'Where to collect it, or why it is rejected',
     commentReplaceHint: 'Replaces the current comment',
-    actions: { in_progress: 'Take', ready: 'Mark ready', rejected: 'Reject' },
+    actions: { in_progress: 'Start work', ready: 'Mark ready', rejected: 'Reject' },
     results: {
-      in_progress: 'Taken. The employee is notified.',
+      in_progress: 'Work started. The employee is notified.',
       ready: 'Marked ready. The employee is notified.',
       rejected: 'Rejected. The employee is notified.',
     },
@@ -118,7 +121,7 @@ export const requests = {
   errors: {
     certificateCommentRequired: 'Describe the certificate you need',
     programRequired: 'Choose a program',
-    programUnavailable: 'This program is no longer offered. Choose another',
+    programUnavailable: 'This program is no longer offered. Choose another.',
     requestAlreadySubmitted:
       'This request was already submitted, without your latest edits. Find it in My requests.',
     requestChanged: 'Someone has just changed this request. Check its new status.',

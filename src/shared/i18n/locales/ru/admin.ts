@@ -12,7 +12,7 @@ export const admin: RussianTranslation<typeof english> = {
     subtitle: 'Подтвердить или отклонить',
     pending: {
       tab: 'Ожидают',
-      emptyTitle: 'Никто не ждёт',
+      emptyTitle: 'Новых аккаунтов нет',
       emptyDescription: 'Здесь появятся те, кто зарегистрируется с рабочей почтой.',
     },
     declined: {
@@ -79,7 +79,7 @@ export const admin: RussianTranslation<typeof english> = {
   },
   roles: {
     editor: { title: 'Редактор', description: 'Ведёт новости и события' },
-    hr: { title: 'Кадровик', description: 'Обрабатывает заявки' },
+    hr: { title: 'Специалист по кадрам', description: 'Обрабатывает заявки' },
     manager: { title: 'Руководитель', description: 'Отвечает на вопросы' },
     admin: { title: 'Администратор', description: 'Управляет аккаунтами' },
   },
@@ -89,14 +89,14 @@ export const admin: RussianTranslation<typeof english> = {
     name: 'Название компании',
     domains: 'Разрешённые почтовые домены',
     domainsHint:
-      'По одному в строке. Только с этих адресов можно зарегистрироваться или сбросить пароль.',
+      'По одному в строке. Регистрация и сброс пароля доступны только для почты в этих доменах.',
     timeZone: 'Часовой пояс',
-    timeZoneHint: 'Дни рождения сменяются в полночь по этому поясу.',
+    timeZoneHint: 'По нему определяется, у кого сегодня день рождения.',
     useDeviceTimeZone: 'Указать мой часовой пояс',
   },
   programs: {
-    title: 'Программы ДМС',
-    subtitle: 'Варианты медстраховки',
+    title: 'Медстраховка',
+    subtitle: 'Программы страхования',
     add: 'Добавить программу',
     formTitle: 'Программа',
     name: { ru: 'Название на русском', en: 'Название на английском' },
@@ -125,7 +125,7 @@ export const admin: RussianTranslation<typeof english> = {
       reactivate: 'Аккаунт включён',
       updateDomains: 'Почтовые домены изменены',
       updateCompany: 'Настройки компании изменены',
-      updateInsurancePrograms: 'Программы ДМС изменены',
+      updateInsurancePrograms: 'Программы страхования изменены',
     },
   },
   errors: {

@@ -87,7 +87,7 @@ export const editor: RussianTranslation<typeof english> = {
     keepOwn: 'Оставить мой текст',
     takeNewer: 'Заменить мой текст этим',
     deletedTitle: 'Публикацию удалили',
-    deletedDescription: 'Ваш текст остался. При сохранении она будет создана заново.',
+    deletedDescription: 'Ваш текст остался. При сохранении публикация появится снова.',
   },
   responses: {
     title: 'Ответы',
@@ -104,7 +104,7 @@ export const editor: RussianTranslation<typeof english> = {
     allConfirmed: { title: 'Подтвердили все', description: 'Напоминать никому не нужно.' },
   },
   errors: {
-    eventEndBeforeStart: 'Событие должно закончиться позже, чем начнётся',
+    eventEndBeforeStart: 'Окончание должно быть позже начала',
     postDateOutOfRange: 'Выберите дату с 2000 по 2099 год',
     postChanged: 'Не сохранено: публикацию изменил другой редактор.',
   },

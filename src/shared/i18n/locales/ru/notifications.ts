@@ -9,18 +9,18 @@ export const notifications: RussianTranslation<typeof english> = {
   markAllRead: 'Прочитать все',
   empty: {
     title: 'Уведомлений пока нет',
-    description: 'Здесь появятся новости о ваших заявках, ответы и поздравления.',
+    description: 'Здесь появятся статусы ваших заявок, ответы и поздравления.',
   },
   permission: {
     undetermined: {
-      title: 'Узнавайте сразу',
-      description: 'Сообщим о новых сообщениях, ответах и готовых документах.',
+      title: 'Не пропустите важное',
+      description: 'Уведомим о сообщениях, ответах и готовых документах.',
       action: 'Включить уведомления',
     },
     denied: {
       title: 'Уведомления выключены',
       description:
-        'Чтобы включить их, откройте настройки телефона и разрешите уведомления для «Артели».',
+        'Чтобы включить их, откройте настройки устройства и разрешите уведомления для «Артели».',
       action: 'Открыть настройки',
     },
   },
@@ -36,6 +36,6 @@ export const notifications: RussianTranslation<typeof english> = {
     title: 'Тихие часы',
     description: 'Каждый день, по вашему времени',
     startMinute: 'Начало',
-    endMinute: 'Конец',
+    endMinute: 'Окончание',
   },
 };

@@ -45,7 +45,10 @@ export const questions: RussianTranslation<typeof english> = {
       sent: { title: 'На всё есть ответ', description: 'Новые вопросы появятся здесь.' },
       answered: { title: 'Ответов пока нет', description: 'Здесь хранятся вопросы с ответами.' },
     },
-    placeholder: { title: 'Выберите вопрос', description: 'Здесь его можно прочитать и ответить.' },
+    placeholder: {
+      title: 'Выберите вопрос',
+      description: 'Здесь откроются его текст и поле для ответа.',
+    },
   },
   errors: {
     questionAlreadySent:

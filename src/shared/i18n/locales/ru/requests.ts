@@ -26,7 +26,7 @@ export const requests: RussianTranslation<typeof english> = {
   },
   success: {
     title: 'Заявка отправлена',
-    description: 'Она уже в отделе кадров. Мы сообщим о каждом шаге.',
+    description: 'Она уже в отделе кадров. Мы сообщим, когда статус изменится.',
     open: 'Открыть заявку',
   },
   certificate: {
@@ -108,7 +108,7 @@ export const requests: RussianTranslation<typeof english> = {
   },
   process: {
     comment: 'Комментарий для сотрудника',
-    commentPlaceholder: 'Где забрать документ или причина отказа',
+    commentPlaceholder: 'Где забрать документ или почему отказано',
     commentReplaceHint: 'Заменит текущий комментарий',
     actions: { in_progress: 'В работу', ready: 'Отметить готовой', rejected: 'Отклонить' },
     results: {
@@ -120,7 +120,7 @@ export const requests: RussianTranslation<typeof english> = {
   errors: {
     certificateCommentRequired: 'Опишите, какая справка нужна',
     programRequired: 'Выберите программу',
-    programUnavailable: 'Эта программа больше недоступна. Выберите другую',
+    programUnavailable: 'Эта программа больше недоступна. Выберите другую.',
     requestAlreadySubmitted:
       'Заявка уже отправлена, но без последних правок. Она в разделе «Мои заявки».',
     requestChanged: 'Заявку только что изменили. Проверьте её статус.',
