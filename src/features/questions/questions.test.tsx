@@ -5,7 +5,7 @@ import { answerQuestion } from '@functions/questions/answerQuestion';
 import { readCollection } from '@tests/support/backend';
 import { callFunction } from '@tests/support/callFunction';
 import { createTestEmployee } from '@tests/support/employees';
-import { setWindowSize } from '@tests/support/phone/device';
+import { device, setWindowSize } from '@tests/support/phone/device';
 import {
   fillField,
   openTab,
@@ -31,6 +31,14 @@ describe('question form', () => {
 
     expect(await screen.findByText('Question sent')).toBeOnTheScreen();
     expect(await readCollection('questions')).toMatchObject([{ anonymous: true }]);
+  });
+
+  it('offers notifications once the question is sent', async () => {
+    device.notificationPermission = 'undetermined';
+
+    await pressButton('Send question');
+
+    expect(await screen.findByText('Turn on notifications')).toBeOnTheScreen();
   });
 
   it('refuses a subject over the limit', async () => {
@@ -68,7 +76,7 @@ describe('questions inbox', () => {
 
     await pressButton('Send answer');
 
-    expect(await screen.findByText('Everything is answered')).toBeOnTheScreen();
+    expect(await screen.findByText('All questions answered')).toBeOnTheScreen();
   });
 
   it('shows the answer that came first and keeps the typed one', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPermissionBanner } from '@/features/notifications';
 import { FieldMessage, FormContent, FormField, FormTextField, useAppForm } from '@/shared/forms';
 import { useAppNavigation } from '@/shared/routes';
 import { Button, IconBox, RowGroup, SuccessState, SwitchRow } from '@/shared/ui';
@@ -34,7 +35,9 @@ export function QuestionForm() {
           label: t('questions.success.open'),
           onPress: () => navigation.replace('Question', { questionId }),
         }}
-      />
+      >
+        <NotificationPermissionBanner />
+      </SuccessState>
     );
   }
 

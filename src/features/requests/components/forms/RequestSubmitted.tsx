@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { NotificationPermissionBanner } from '@/features/notifications';
 import { useAppNavigation } from '@/shared/routes';
 import { SuccessState } from '@/shared/ui';
 
@@ -14,6 +15,8 @@ export function RequestSubmitted({ requestId }: { requestId: string }) {
         label: t('requests.success.open'),
         onPress: () => navigation.replace('Request', { requestId }),
       }}
-    />
+    >
+      <NotificationPermissionBanner />
+    </SuccessState>
   );
 }
