@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { encryptedStorage } from '@/shared/storage/encryptedStorage';
 import { GREETING_MAX_LENGTH } from '@domain/greetings';
 import { readCollection } from '@tests/support/backend';
 import { createTestEmployee } from '@tests/support/employees';
-import { setAppState } from '@tests/support/phone/device';
-import { fillField, pressButton, renderApp } from '@tests/support/phone/renderApp';
+import { setAppState, setOnline } from '@tests/support/phone/device';
+import { fillField, pressButton, renderApp, restartApp } from '@tests/support/phone/renderApp';
 
 import { getBirthDate } from '../../../dev/seed/time';
 
@@ -51,6 +52,16 @@ describe('greeting form', () => {
 
 describe('birthday strip', () => {
   afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+  it('is shown at start-up without the directory', async () => {
+    await screen.findByText('Oliver Bennett');
+    setOnline(false);
+    await encryptedStorage.removeItem('account.directory');
+
+    await restartApp();
+
+    expect(await screen.findByText('Oliver Bennett')).toBeOnTheScreen();
+  });
 
   it("follows the company's midnight on a device in Los Angeles", async () => {
     await createTestEmployee({ fullName: 'Nina Park', birthDate: '1990-03-15' });

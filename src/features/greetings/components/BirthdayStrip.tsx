@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { type Contact, ContactAvatar } from '@/features/contacts';
 import { useAppNavigation } from '@/shared/routes';
 import { useCurrentEmployee } from '@/shared/session';
 import { spacing } from '@/shared/theme';
-import { Card, Icon, Section, Text, useIsWide } from '@/shared/ui';
+import { Avatar, Card, Icon, Section, Text, useIsWide } from '@/shared/ui';
 
 import { useBirthdayContacts } from '../hooks/useBirthdayContacts';
 import { useSentGreetings } from '../hooks/useGreetings';
+import type { BirthdayContact } from '../store/upcomingBirthdaysStore';
 
 const ACTION_APPEARANCE = {
   greet: { icon: 'gift', color: 'accent' },
@@ -16,7 +16,7 @@ const ACTION_APPEARANCE = {
   own: { icon: 'heart', color: 'pink' },
 } as const;
 
-function BirthdayCard({ contact, isGreeted }: { contact: Contact; isGreeted: boolean }) {
+function BirthdayCard({ contact, isGreeted }: { contact: BirthdayContact; isGreeted: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwnBirthday = useCurrentEmployee().id === contact.id;
@@ -31,7 +31,7 @@ function BirthdayCard({ contact, isGreeted }: { contact: Contact; isGreeted: boo
 
   return (
     <Card padding="sm" style={styles.card} onPress={handlePress}>
-      <ContactAvatar contact={contact} size={44} />
+      <Avatar id={contact.id} name={contact.fullName} photoUrl={contact.photoUrl} size={44} />
       <View>
         <Text variant="label">{contact.fullName}</Text>
         <View style={styles.action}>
