@@ -2,16 +2,17 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme';
-import { BrandScreen, OfflineBanner } from '@/shared/ui';
+import { BrandCardScreen, BrandScreen, OfflineBanner, useIsWide } from '@/shared/ui';
 
 export function AuthLayout({ header, children }: PropsWithChildren<{ header: ReactNode }>) {
+  const Layout = useIsWide() ? BrandCardScreen : BrandScreen;
   return (
-    <BrandScreen header={<View style={styles.column}>{header}</View>}>
+    <Layout header={<View style={styles.column}>{header}</View>}>
       <View style={[styles.column, styles.form]}>
         <OfflineBanner />
         {children}
       </View>
-    </BrandScreen>
+    </Layout>
   );
 }
 

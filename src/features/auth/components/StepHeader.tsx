@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/shared/theme';
-import { IconButton, Text } from '@/shared/ui';
+import { IconButton, Text, useBackButton } from '@/shared/ui';
 
 interface StepHeaderProps {
   title: string;
@@ -12,6 +13,7 @@ interface StepHeaderProps {
 
 export function StepHeader({ title, description, onBack }: StepHeaderProps) {
   const { t } = useTranslation();
+  useBackButton(useIsFocused(), onBack);
   return (
     <>
       <IconButton icon="chevron-back" label={t('common.back')} variant="onBrand" onPress={onBack} />

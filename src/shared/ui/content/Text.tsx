@@ -38,7 +38,8 @@ export function TextSpan({ color, weight, style, ...props }: TextSpanProps) {
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   return (
     <TextSpan
-      maxFontSizeMultiplier={2}
+      // At twice the display size a long Russian word is wider than a phone.
+      maxFontSizeMultiplier={variant === 'display' ? 1.5 : 2}
       {...props}
       color={color}
       style={[typography[variant], align && { textAlign: align }, style]}

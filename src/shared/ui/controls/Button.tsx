@@ -16,6 +16,7 @@ import { Text } from '../content/Text';
 const LABEL_COLORS = {
   primary: 'onPrimary',
   secondary: 'red',
+  positive: 'green',
   neutral: 'text',
   outline: 'accent',
   text: 'accent',
@@ -63,6 +64,7 @@ export function Button({
         variant={isCompact ? 'label' : 'headline'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.5 : 2}
         style={styles.label}
       >
         {label}
@@ -86,6 +88,7 @@ const useStyles = createStyles(({ colors, tints }) => ({
   compact: { minHeight: size.touchTarget },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: tints.red.fill },
+  positive: { backgroundColor: tints.green.fill },
   neutral: { backgroundColor: colors.field },
   outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   text: { paddingHorizontal: 0 },

@@ -8,38 +8,47 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnStyle } from './layoutHooks';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
 
-/** The gradient header. A `BrandSheet` follows it and overlaps its lower edge. */
-export function BrandHeader({ children }: PropsWithChildren) {
+type StyledProps = PropsWithChildren<{ style?: StyleProp<ViewStyle> }>;
+
+/** The patterned gradient. It extends under the status bar, and makes that light. */
+export function BrandGradient({ style, children }: StyledProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-
   return (
     <LinearGradient
       colors={[colors.primary, colors.gradientEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.header, { paddingTop: top }]}
+      style={[styles.gradient, style]}
     >
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.ring, styles.upperRing]} />
       <View style={[styles.ring, styles.lowerRing]} />
-      <View style={styles.content}>{children}</View>
+      {children}
     </LinearGradient>
   );
 }
 
-export function BrandSheet({
-  style,
-  children,
-}: PropsWithChildren<{ style?: StyleProp<ViewStyle> }>) {
+/** The gradient header. A `BrandSheet` follows it and overlaps its lower edge. */
+export function BrandHeader({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <BrandGradient style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.content}>{children}</View>
+    </BrandGradient>
+  );
+}
+
+export function BrandSheet({ style, children }: StyledProps) {
   const styles = useStyles();
   return <View style={[styles.sheet, style]}>{children}</View>;
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  header: { overflow: 'hidden', paddingBottom: radius.sheet },
+  gradient: { overflow: 'hidden' },
+  header: { paddingBottom: radius.sheet },
   content: { ...columnStyle, paddingVertical: spacing.lg },
   ring: {
     position: 'absolute',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { columnStyle } from './layoutHooks';
 import { useDetailPane, useGoBack } from './splitSelection';
 import { createStyles, size, spacing } from '../../theme';
 import { Text } from '../content/Text';
@@ -36,6 +37,7 @@ export function Header({ title, hasBackButton = true, actions, children }: Heade
             role="heading"
             variant="title"
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
@@ -50,7 +52,7 @@ export function Header({ title, hasBackButton = true, actions, children }: Heade
           {actions}
         </View>
       )}
-      {children}
+      <View style={styles.controls}>{children}</View>
     </View>
   );
 }
@@ -71,6 +73,7 @@ const useStyles = createStyles(({ colors }) => ({
   side: { flex: 1, minWidth: size.touchTarget, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
+  controls: { ...columnStyle, paddingHorizontal: 0 },
   customTitle: { flex: 1 },
   indented: { paddingLeft: spacing.md },
 }));

@@ -2,6 +2,7 @@ import { type PropsWithChildren, type ReactNode, useId, useLayoutEffect } from '
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { useBackButton } from './useBackButton';
@@ -60,6 +61,8 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // An earlier toast would cover the buttons of a sheet.
+    Toast.hide();
     return () => updateOverlays((overlays) => overlays.delete(id));
   }, [id]);
 

@@ -43,7 +43,7 @@ export function Banner({ icon, tint, title, detail, description, action, style }
         )}
         {action && (
           <Touchable style={styles.action} onPress={action.onPress}>
-            <Text variant="label" color={tint}>
+            <Text variant="label" color={tint} style={styles.actionLabel}>
               {action.label}
             </Text>
             <Icon name="arrow-forward" size={16} color={tint} />
@@ -97,4 +97,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginBottom: -spacing.sm,
   },
+  actionLabel: { flexShrink: 1 },
 });

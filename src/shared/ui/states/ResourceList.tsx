@@ -9,7 +9,7 @@ import { SkeletonRows } from './Skeleton';
 import type { ListResource } from '../../data';
 import { getErrorMessage, getErrorReason } from '../../errors';
 import { spacing, useTheme } from '../../theme';
-import { Card } from '../content/Card';
+import { Card, RowGroupItem } from '../content/Card';
 import { columnStyle, useBottomInset } from '../layout/layoutHooks';
 
 interface ResourceListProps<T> extends Pick<FlashListProps<T>, 'getItemType' | 'testID'> {
@@ -19,8 +19,11 @@ interface ResourceListProps<T> extends Pick<FlashListProps<T>, 'getItemType' | '
   skeleton?: ReactElement;
   /** Scrolls with the rows and stays in every state. */
   header?: ReactNode;
-  /** `cards` are spaced apart, `grouped` rows touch, and `plain` rows span the screen's width. */
-  layout?: 'cards' | 'grouped' | 'plain';
+  /**
+   * `cards` are spaced apart, `rows` share one card, `grouped` items draw their own `RowGroupItem`,
+   * and `plain` rows span the screen's width.
+   */
+  layout?: 'cards' | 'rows' | 'grouped' | 'plain';
   /** The list returns to its top when this changes, as on a new query or filter. */
   scrollResetKey?: unknown;
 }
@@ -85,9 +88,18 @@ export function ResourceList<T extends { id: string }>({
         {...listProps}
         ref={listRef}
         data={data}
+        tabIndex={0}
         keyExtractor={getItemId}
         renderItem={({ item, index }) => (
-          <View style={styles[layout]}>{renderItem(item, index)}</View>
+          <View style={styles[layout]}>
+            {layout === 'rows' ? (
+              <RowGroupItem isFirst={index === 0} isLast={index + 1 === data?.length}>
+                {renderItem(item, index)}
+              </RowGroupItem>
+            ) : (
+              renderItem(item, index)
+            )}
+          </View>
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
@@ -139,6 +151,7 @@ export function ResourceList<T extends { id: string }>({
 const styles = StyleSheet.create({
   list: { flex: 1 },
   cards: { ...columnStyle, paddingBottom: spacing.md },
+  rows: columnStyle,
   grouped: columnStyle,
   plain: {},
   header: { paddingTop: spacing.lg },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from './Banner';
 import { EmptyState, ErrorState } from './EmptyState';
 import { SkeletonRows } from './Skeleton';
 import type { Resource } from '../../data';
@@ -15,18 +16,21 @@ interface ResourceViewProps<T> {
   children: (data: T) => ReactNode;
 }
 
-const DEFAULT_SKELETON = (
-  <ScrollContent>
-    <Card>
-      <SkeletonRows rowCount={3} />
-    </Card>
-  </ScrollContent>
-);
+export function DetailSkeleton() {
+  return (
+    <ScrollContent>
+      <OfflineBanner />
+      <Card>
+        <SkeletonRows rowCount={3} />
+      </Card>
+    </ScrollContent>
+  );
+}
 
 /** Renders a detail's content, or its loading, removed, offline or error state. */
 export function ResourceView<T>({
   resource,
-  skeleton = DEFAULT_SKELETON,
+  skeleton = <DetailSkeleton />,
   children,
 }: ResourceViewProps<T>) {
   const { t } = useTranslation();
@@ -34,14 +38,21 @@ export function ResourceView<T>({
 
   if (data === null || ['permissionDenied', 'notFound'].includes(getErrorReason(error))) {
     return (
-      <EmptyState
-        icon="eye-off-outline"
-        tint="blue"
-        title={t('common.unavailable.title')}
-        description={t('common.unavailable.description')}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon="eye-off-outline"
+          tint="blue"
+          title={t('common.unavailable.title')}
+          description={t('common.unavailable.description')}
+        />
+      </ScrollContent>
     );
   }
   if (data !== undefined) return children(data);
-  return error ? <ErrorState error={error} onRetry={refresh} /> : skeleton;
+  if (!error) return skeleton;
+  return (
+    <ScrollContent>
+      <ErrorState error={error} onRetry={refresh} />
+    </ScrollContent>
+  );
 }
