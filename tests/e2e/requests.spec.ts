@@ -32,7 +32,7 @@ test('a certificate goes from the form to a push and the PDF that HR attached', 
 
   const hrPage = await openApp(await createTestEmployee({ role: 'hr' }));
   await openService(hrPage, 'HR queue');
-  await getButton(hrPage, /Employment certificate · 2 copies/).click();
+  await getButton(hrPage, /Employment certificate 2 copies/).click();
   await pickFile(hrPage, 'Attach PDF', {
     name: TEST_PDF_NAME,
     mimeType: 'application/pdf',

@@ -29,7 +29,7 @@ export function DeactivationButton({ employee }: { employee: Employee }) {
   return (
     <Button
       label={label}
-      variant="outline"
+      variant={employee.deactivated ? 'positive' : 'outline'}
       isLoading={saveChange.isRunning}
       onPress={confirmChange}
     />

@@ -10,13 +10,7 @@ import {
   useDeactivatedContacts,
 } from '@/features/contacts';
 import { type ListResource, useSubscription } from '@/shared/data';
-import {
-  EmptyState,
-  NoMatchesState,
-  ResourceList,
-  RowGroupItem,
-  type SplitSelection,
-} from '@/shared/ui';
+import { EmptyState, NoMatchesState, ResourceList, type SplitSelection } from '@/shared/ui';
 import { grantableRoleSchema } from '@domain/admin';
 
 import { subscribeToRoleHolders } from '../api/employeesApi';
@@ -45,18 +39,16 @@ function EmployeeList({
   return (
     <ResourceList
       resource={resource}
-      layout="grouped"
+      layout="rows"
       scrollResetKey={queryText}
       empty={empty && query.length === 0 ? empty : <NoMatchesState />}
-      renderItem={(contact, index) => (
-        <RowGroupItem isFirst={index === 0} isLast={contact === resource.data?.at(-1)}>
-          <ContactRow
-            contact={contact}
-            query={query}
-            isSelected={contact.id === selection.selectedId}
-            onPress={selection.selectItem}
-          />
-        </RowGroupItem>
+      renderItem={(contact) => (
+        <ContactRow
+          contact={contact}
+          query={query}
+          isSelected={contact.id === selection.selectedId}
+          onPress={selection.selectItem}
+        />
       )}
     />
   );

@@ -52,7 +52,7 @@ export function ReviewButtons({ employeeIds, canDecline, isCompact = false }: Re
             ? t('admin.registrations.approve')
             : t('admin.registrations.approveSelected', { count })
         }
-        variant={isCompact ? 'secondary' : 'primary'}
+        variant={isCompact ? 'positive' : 'primary'}
         isCompact={isCompact}
         isLoading={approve.isRunning}
         onPress={approve.run}

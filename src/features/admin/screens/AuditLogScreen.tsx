@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePagedSubscription } from '@/shared/data';
-import { EmptyState, Header, ResourceList, RowGroupItem, Screen } from '@/shared/ui';
+import { EmptyState, Header, ResourceList, Screen } from '@/shared/ui';
 
 import { subscribeToAuditEvents } from '../api/companyApi';
 import { AuditEventRow } from '../components/AuditEventRow';
@@ -15,7 +15,7 @@ export function AuditLogScreen() {
       <Header title={t('admin.audit.title')} />
       <ResourceList
         resource={events}
-        layout="grouped"
+        layout="rows"
         empty={
           <EmptyState
             icon="list-outline"
@@ -24,11 +24,7 @@ export function AuditLogScreen() {
             description={t('admin.audit.empty.description')}
           />
         }
-        renderItem={(event, index) => (
-          <RowGroupItem isFirst={index === 0} isLast={event === events.data?.at(-1)}>
-            <AuditEventRow event={event} />
-          </RowGroupItem>
-        )}
+        renderItem={(event) => <AuditEventRow event={event} />}
       />
     </Screen>
   );

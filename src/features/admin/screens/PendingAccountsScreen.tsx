@@ -1,8 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedSubscription } from '@/shared/data';
-import { EmptyState, Footer, Header, IconButton, ResourceList, Screen, Tabs } from '@/shared/ui';
+import {
+  EmptyState,
+  Footer,
+  Header,
+  IconButton,
+  ResourceList,
+  Screen,
+  Tabs,
+  useBackButton,
+} from '@/shared/ui';
 import type { Employee } from '@domain/employees';
 
 import { subscribeToRegistrations } from '../api/employeesApi';
@@ -25,6 +35,7 @@ export function PendingAccountsScreen() {
   const listedIds = registrations.data?.map((applicant) => applicant.id) ?? [];
   const selectedIds = listedIds.filter((id) => checkedIds.includes(id));
   const areAllSelected = selectedIds.length === listedIds.length;
+  useBackButton(useIsFocused() && selectedIds.length > 0, () => setCheckedIds([]));
 
   function toggleSelection(employeeId: string) {
     setCheckedIds(

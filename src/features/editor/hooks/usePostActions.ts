@@ -13,10 +13,13 @@ export function usePostActions(post: Post) {
   const { t } = useTranslation();
   const goBack = useGoBack();
 
-  const publication = useAction(async (changes: Partial<SavePostInput>) => {
+  async function saveChanges(changes: Partial<SavePostInput>) {
     const status = await savePost({ ...createEditedPostInput(post), ...changes });
     showToast('success', t(`editor.results.${status}`));
-  });
+  }
+
+  const publishing = useAction(() => saveChanges({ published: true, publishAt: null }));
+  const unpublishing = useAction(() => saveChanges({ published: false }));
   const deletion = useAction(async () => {
     await deletePost({ postId: post.id });
     showToast('success', t('editor.results.deleted'));
@@ -36,14 +39,11 @@ export function usePostActions(post: Post) {
   }
 
   return {
-    isSaving: publication.isRunning,
+    isPublishing: publishing.isRunning,
+    isUnpublishing: unpublishing.isRunning,
     isDeleting: deletion.isRunning,
-    confirmPublish: () =>
-      requestConfirmation('publishNow', () =>
-        publication.run({ published: true, publishAt: null }),
-      ),
-    confirmUnpublish: () =>
-      requestConfirmation('unpublish', () => publication.run({ published: false })),
+    confirmPublish: () => requestConfirmation('publishNow', publishing.run),
+    confirmUnpublish: () => requestConfirmation('unpublish', unpublishing.run),
     confirmDelete: () => requestConfirmation('delete', deletion.run),
   };
 }

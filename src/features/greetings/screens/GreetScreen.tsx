@@ -2,18 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useContact } from '@/features/contacts';
 import type { ScreenProps } from '@/shared/routes';
-import { Header, Screen } from '@/shared/ui';
+import { DetailSkeleton, Header, Screen } from '@/shared/ui';
 
 import { GreetingForm } from '../components/GreetingForm';
 
-/** Opens from the birthday strip, so the recipient is already in the device's directory. */
 export function GreetScreen({ route }: ScreenProps<'Greet'>) {
   const { t } = useTranslation();
   const recipient = useContact(route.params.employeeId);
   return (
     <Screen>
       <Header title={t('greetings.form.title')} />
-      {recipient && <GreetingForm recipient={recipient} />}
+      {recipient ? <GreetingForm recipient={recipient} /> : <DetailSkeleton />}
     </Screen>
   );
 }

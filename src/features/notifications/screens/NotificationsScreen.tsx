@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAction, useCachedList, usePagedSubscription, useSubscription } from '@/shared/data';
 import { spacing } from '@/shared/theme';
-import { EmptyState, Header, IconButton, ResourceList, RowGroupItem, Screen } from '@/shared/ui';
+import { EmptyState, Header, IconButton, ResourceList, Screen } from '@/shared/ui';
 
 import { markAllNotificationsRead, subscribeToHasUnread, subscribeToInbox } from '../api/inboxApi';
 import { NotificationPermissionBanner } from '../components/NotificationPermissionBanner';
@@ -32,7 +32,7 @@ export function NotificationsScreen() {
       />
       <ResourceList
         resource={inbox}
-        layout="grouped"
+        layout="rows"
         header={<NotificationPermissionBanner style={styles.banner} />}
         empty={
           <EmptyState
@@ -41,11 +41,7 @@ export function NotificationsScreen() {
             description={t('notifications.empty.description')}
           />
         }
-        renderItem={(notification, index) => (
-          <RowGroupItem isFirst={index === 0} isLast={notification === inbox.data?.at(-1)}>
-            <NotificationRow notification={notification} />
-          </RowGroupItem>
-        )}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useAction } from '@/shared/data';
 import { showToast } from '@/shared/feedback';
 import { FormContent, FormPasswordField, useAppForm } from '@/shared/forms';
 import { Button, confirmAction, Header, IconBox, ListRow, RowGroup, Screen } from '@/shared/ui';
@@ -28,14 +29,15 @@ export function DeleteAccountScreen() {
     },
   });
 
-  function confirmDeletion() {
+  const { run: confirmDeletion } = useAction(async () => {
+    if (!(await form.trigger('password', { shouldFocus: true }))) return;
     confirmAction({
       title: t('profile.deleteAccount.confirmTitle'),
       message: t('profile.deleteAccount.confirmMessage'),
       confirmLabel: t('common.delete'),
       onConfirm: form.submit,
     });
-  }
+  });
 
   return (
     <Screen>

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { ContactAvatar, useContact } from '@/features/contacts';
 import { useDateFormat } from '@/shared/i18n';
-import { createStyles, radius, spacing } from '@/shared/theme';
-import { Chip, Icon, Text } from '@/shared/ui';
+import { createStyles, radius } from '@/shared/theme';
+import { Chip, Icon, PersonLine } from '@/shared/ui';
 import { getLocalNoon } from '@domain/calendarDates';
 import type { InboxQuestion } from '@domain/questions';
 
@@ -28,22 +28,20 @@ export function Byline({ employeeId, dateText, trailing }: BylineProps) {
   const styles = useStyles();
   const contact = useContact(employeeId);
   return (
-    <View style={styles.row}>
-      {employeeId ? (
-        <ContactAvatar contact={contact} size={AVATAR_SIZE} />
-      ) : (
-        <View style={styles.anonymousAvatar}>
-          <Icon name="eye-off" />
-        </View>
-      )}
-      <View style={styles.texts}>
-        <Text weight="semibold">{employeeId ? contact?.fullName : t('questions.anonymous')}</Text>
-        <Text variant="meta" color="muted">
-          {dateText}
-        </Text>
-      </View>
-      {trailing}
-    </View>
+    <PersonLine
+      avatar={
+        employeeId ? (
+          <ContactAvatar contact={contact} size={AVATAR_SIZE} />
+        ) : (
+          <View style={styles.anonymousAvatar}>
+            <Icon name="eye-off" />
+          </View>
+        )
+      }
+      name={employeeId ? contact?.fullName : t('questions.anonymous')}
+      subtitle={dateText}
+      trailing={trailing}
+    />
   );
 }
 
@@ -61,7 +59,6 @@ export function QuestionByline({ question }: { question: InboxQuestion }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   anonymousAvatar: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
@@ -70,5 +67,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.full,
     backgroundColor: colors.field,
   },
-  texts: { flex: 1 },
 }));

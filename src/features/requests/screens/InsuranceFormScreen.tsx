@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCompany } from '@/shared/session';
-import {
-  Card,
-  EmptyState,
-  Header,
-  OfflineBanner,
-  Screen,
-  ScrollContent,
-  SkeletonRows,
-} from '@/shared/ui';
+import { DetailSkeleton, EmptyState, Header, Screen, ScrollContent } from '@/shared/ui';
 
 import { InsuranceForm } from '../components/forms/InsuranceForm';
 
@@ -19,21 +11,16 @@ export function InsuranceFormScreen() {
   return (
     <Screen>
       <Header title={t('services.insurance.title')} />
-      {!programs && (
-        <ScrollContent>
-          <OfflineBanner />
-          <Card>
-            <SkeletonRows rowCount={3} />
-          </Card>
-        </ScrollContent>
-      )}
+      {!programs && <DetailSkeleton />}
       {programs?.length === 0 && (
-        <EmptyState
-          icon="medkit-outline"
-          tint="green"
-          title={t('requests.insurance.noPrograms.title')}
-          description={t('requests.insurance.noPrograms.description')}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="medkit-outline"
+            tint="green"
+            title={t('requests.insurance.noPrograms.title')}
+            description={t('requests.insurance.noPrograms.description')}
+          />
+        </ScrollContent>
       )}
       {!!programs?.length && <InsuranceForm programs={programs} />}
     </Screen>

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePagedSubscription } from '@/shared/data';
-import { EmptyState, ResourceList, RowGroupItem } from '@/shared/ui';
+import { EmptyState, ResourceList } from '@/shared/ui';
 import type { Post, PostStatus } from '@domain/posts';
 
 import { PostRow } from './PostRow';
@@ -25,7 +25,7 @@ export function PostList({ status, selectedId, onSelect, onCreate }: PostListPro
   return (
     <ResourceList
       resource={posts}
-      layout="grouped"
+      layout="rows"
       scrollResetKey={status}
       header={<UnsavedPostBanners />}
       empty={
@@ -37,10 +37,8 @@ export function PostList({ status, selectedId, onSelect, onCreate }: PostListPro
           action={{ label: t('editor.create.action'), onPress: onCreate }}
         />
       }
-      renderItem={(post, index) => (
-        <RowGroupItem isFirst={index === 0} isLast={index + 1 === posts.data?.length}>
-          <PostRow post={post} isSelected={post.id === selectedId} onPress={onSelect} />
-        </RowGroupItem>
+      renderItem={(post) => (
+        <PostRow post={post} isSelected={post.id === selectedId} onPress={onSelect} />
       )}
     />
   );

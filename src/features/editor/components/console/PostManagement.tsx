@@ -5,6 +5,7 @@ import { useDateFormat } from '@/shared/i18n';
 import { useAppNavigation } from '@/shared/routes';
 import {
   Button,
+  ButtonRow,
   Footer,
   IconBox,
   ListRow,
@@ -64,21 +65,25 @@ export function PostManagement({ post }: { post: Post }) {
         />
       </ScrollContent>
       <Footer>
-        {!post.visible && (
-          <Button
-            label={t('editor.actions.publishNow')}
-            isLoading={actions.isSaving}
-            onPress={actions.confirmPublish}
-          />
-        )}
-        {post.published && (
-          <Button
-            label={t('editor.actions.unpublish')}
-            variant="secondary"
-            isLoading={actions.isSaving}
-            onPress={actions.confirmUnpublish}
-          />
-        )}
+        <ButtonRow>
+          {post.published && (
+            <Button
+              label={t('editor.actions.unpublish')}
+              variant="secondary"
+              isLoading={actions.isUnpublishing}
+              isDisabled={actions.isPublishing}
+              onPress={actions.confirmUnpublish}
+            />
+          )}
+          {!post.visible && (
+            <Button
+              label={t('editor.actions.publishNow')}
+              isLoading={actions.isPublishing}
+              isDisabled={actions.isUnpublishing}
+              onPress={actions.confirmPublish}
+            />
+          )}
+        </ButtonRow>
       </Footer>
     </>
   );

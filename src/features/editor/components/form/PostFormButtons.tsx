@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/shared/theme';
-import { Button } from '@/shared/ui';
+import { Button, ButtonRow } from '@/shared/ui';
 import { useNow } from '@/shared/useNow';
 
 import type { PostFormState } from '../../hooks/usePostForm';
@@ -31,25 +29,16 @@ export function PostFormButtons({ form, isPublished, isDisabled }: PostFormButto
     return <Button {...getButtonProps({ published: true })} label={t('common.save')} />;
   }
   return (
-    <View style={styles.row}>
-      <View style={styles.cell}>
-        <Button
-          {...getButtonProps({ published: false })}
-          label={t('editor.actions.saveDraft')}
-          variant="neutral"
-        />
-      </View>
-      <View style={styles.cell}>
-        <Button
-          {...getButtonProps({ published: true })}
-          label={t(isScheduled ? 'editor.actions.schedule' : 'editor.actions.publish')}
-        />
-      </View>
-    </View>
+    <ButtonRow>
+      <Button
+        {...getButtonProps({ published: false })}
+        label={t('editor.actions.saveDraft')}
+        variant="neutral"
+      />
+      <Button
+        {...getButtonProps({ published: true })}
+        label={t(isScheduled ? 'editor.actions.schedule' : 'editor.actions.publish')}
+      />
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1 },
-});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactRow, useContactLookup } from '@/features/contacts';
 import type { ListResource } from '@/shared/data';
 import { useAppNavigation } from '@/shared/routes';
-import { ResourceList, RowGroupItem, SectionTitle } from '@/shared/ui';
+import { ResourceList, SectionTitle } from '@/shared/ui';
 
 interface RespondentListProps {
   /** Each item's id is an employee's. */
@@ -22,16 +22,14 @@ export function RespondentList({ resource, count, empty }: RespondentListProps) 
   return (
     <ResourceList
       resource={{ ...resource, data: contacts }}
-      layout="grouped"
+      layout="rows"
       header={!!count && <SectionTitle title={t('contacts.colleagueCount', { count })} />}
       empty={empty}
-      renderItem={(contact, index) => (
-        <RowGroupItem isFirst={index === 0} isLast={index + 1 === contacts?.length}>
-          <ContactRow
-            contact={contact}
-            onPress={(employeeId) => navigation.navigate('Contact', { employeeId })}
-          />
-        </RowGroupItem>
+      renderItem={(contact) => (
+        <ContactRow
+          contact={contact}
+          onPress={(employeeId) => navigation.navigate('Contact', { employeeId })}
+        />
       )}
     />
   );

@@ -27,7 +27,7 @@ export function PostArticle({ post, children }: PostArticleProps) {
             {formatDateTime(post.publishAt)}
           </Text>
         )}
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="display">
           {post.title}
         </Text>
       </View>

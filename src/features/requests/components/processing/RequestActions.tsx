@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/shared/theme';
-import { Button, useGoBack } from '@/shared/ui';
+import { Button, ButtonRow, useGoBack } from '@/shared/ui';
 import type { RequestStatus, RequestUpdate } from '@domain/requests';
 import { isOpenStatus } from '@domain/requestTransitions';
 
@@ -44,20 +42,11 @@ export function RequestActions({
   if (!isOpenStatus(status)) return <Button {...getButtonProps(status)} />;
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.cell}>
-          <Button {...getButtonProps('in_progress')} variant="neutral" isCompact />
-        </View>
-        <View style={styles.cell}>
-          <Button {...getButtonProps('rejected')} variant="secondary" isCompact />
-        </View>
-      </View>
+      <ButtonRow>
+        <Button {...getButtonProps('in_progress')} variant="neutral" isCompact />
+        <Button {...getButtonProps('rejected')} variant="secondary" isCompact />
+      </ButtonRow>
       <Button {...getButtonProps('ready')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1 },
-});

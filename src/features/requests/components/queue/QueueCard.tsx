@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ContactAvatar, useContact } from '@/features/contacts';
 import { useDateFormat } from '@/shared/i18n';
 import { createStyles, radius, spacing } from '@/shared/theme';
-import { Card, Icon, Text } from '@/shared/ui';
+import { Card, Icon, PersonLine, Text } from '@/shared/ui';
 import type { ServiceRequest } from '@domain/requests';
 import { isOpenStatus } from '@domain/requestTransitions';
 
@@ -13,8 +13,6 @@ import { AgeChip } from './AgeChip';
 import { useRequestDescription } from '../../hooks/useRequestDescription';
 import { REQUEST_TYPE_ICONS } from '../appearance';
 import { RequestStatusChip } from '../RequestStatusChip';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface QueueCardProps {
   request: ServiceRequest;
@@ -34,25 +32,28 @@ export const QueueCard = memo(function QueueCard({ request, isSelected, onPress 
 
   return (
     <Card padding="md" isSelected={isSelected} onPress={() => onPress(request.id)}>
-      <View style={styles.row}>
-        <ContactAvatar contact={employee} size={40} />
-        <View style={styles.employee}>
-          <Text weight="semibold">{employee?.fullName}</Text>
-          <Text variant="meta" color="muted">
-            {isOpen ? employee?.department : formatDateTime(request.updatedAt)}
-          </Text>
-        </View>
-        {isOpen ? (
-          <AgeChip createdAt={request.createdAt} />
-        ) : (
-          <RequestStatusChip status={request.status} />
-        )}
-      </View>
+      <PersonLine
+        avatar={<ContactAvatar contact={employee} size={40} />}
+        name={employee?.fullName}
+        subtitle={isOpen ? employee?.department : formatDateTime(request.updatedAt)}
+        trailing={
+          isOpen ? (
+            <AgeChip createdAt={request.createdAt} />
+          ) : (
+            <RequestStatusChip status={request.status} />
+          )
+        }
+      />
       <View style={[styles.row, styles.description]}>
         <Icon name={typeIcon.name} size={16} color={typeIcon.tint} />
-        <Text variant="label" weight="regular" style={styles.text}>
-          {`${title} · ${details.replaceAll(' ', NO_BREAK_SPACE)}`}
-        </Text>
+        <View style={styles.descriptionTexts}>
+          <Text variant="label" weight="medium">
+            {title}
+          </Text>
+          <Text variant="label" weight="regular" color="muted">
+            {details}
+          </Text>
+        </View>
       </View>
       {assignee && (
         <View style={styles.row}>
@@ -74,6 +75,13 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radius.input,
     backgroundColor: colors.background,
+  },
+  descriptionTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
   text: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -9,9 +10,9 @@ import {
   IconButton,
   NoMatchesState,
   ResourceList,
-  RowGroupItem,
   Screen,
   SearchField,
+  useBackButton,
 } from '@/shared/ui';
 import type { ServiceRequest } from '@domain/requests';
 
@@ -29,13 +30,11 @@ function EmployeeMatches({ queryText, onSelect }: EmployeeMatchesProps) {
   return (
     <ResourceList
       resource={search}
-      layout="grouped"
+      layout="rows"
       scrollResetKey={search.query}
       empty={<NoMatchesState />}
-      renderItem={(contact, index) => (
-        <RowGroupItem isFirst={index === 0} isLast={index + 1 === search.data?.length}>
-          <ContactRow contact={contact} query={search.query} onPress={() => onSelect(contact)} />
-        </RowGroupItem>
+      renderItem={(contact) => (
+        <ContactRow contact={contact} query={search.query} onPress={() => onSelect(contact)} />
       )}
     />
   );
@@ -74,6 +73,7 @@ interface QueueSearchProps {
 export function QueueSearch({ renderRequest, onClose }: QueueSearchProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState<{ text: string; employeeId?: string }>({ text: '' });
+  useBackButton(useIsFocused(), onClose);
 
   function selectEmployee({ id, fullName }: Contact) {
     Keyboard.dismiss();
