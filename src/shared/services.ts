@@ -38,8 +38,6 @@ export function initializeServices({
   functionsUrl,
   adapters,
 }: ServiceOptions): Services {
-  // Firestore logs a failed request as a warning, with its body, which can hold message text.
-  setLogLevel('error');
   const app = initializeApp(firebaseOptions);
   services = {
     ...adapters,
@@ -52,6 +50,9 @@ export function initializeServices({
     functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };
+  // Firestore logs a failed request as a warning, with its body, which can hold message text.
+  // The level applies only to the loggers that exist, so it is set last.
+  setLogLevel('error');
   return services;
 }
 

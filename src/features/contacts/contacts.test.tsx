@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { Timestamp } from 'firebase-admin/firestore';
 import { Linking } from 'react-native';
 
 import { db } from '@tests/support/backend';
 import { createTestEmployee, updateEmployee } from '@tests/support/employees';
-import { setOnline, setWindowSize } from '@tests/support/phone/device';
+import { readDeviceStorage, setOnline, setWindowSize } from '@tests/support/phone/device';
 import {
   fillField,
   openTab,
@@ -68,6 +70,24 @@ describe('contact list', () => {
     await openTab('Contacts');
 
     expect(await screen.findByText('Анна Орлова')).toBeOnTheScreen();
+  });
+
+  it('downloads the directory again when a stored shard is lost', async () => {
+    const { id } = await createTestEmployee({
+      fullName: 'Tom Harris',
+      createdAt: Timestamp.fromMillis(1e12),
+    });
+    await createTestEmployee();
+    await renderApp(await createTestEmployee());
+    await openTab('Contacts');
+    await screen.findByText('Tom Harris');
+    await readDeviceStorage();
+    await AsyncStorage.removeItem(`account.directory.${id[0]}`);
+
+    await restartApp();
+    await openTab('Contacts');
+
+    expect(await screen.findByText('Tom Harris')).toBeOnTheScreen();
   });
 });
 

@@ -6,3 +6,4 @@ export type { ListResource } from './usePagedSubscription';
 export { useSubscription } from './useSubscription';
 export type { Resource } from './useSubscription';
 export { useRefreshOnFocus } from './useRefreshOnFocus';
+export { createSync } from './createSync';

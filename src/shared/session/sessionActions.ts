@@ -5,7 +5,8 @@ import type { PasswordSetResult, SignInInput } from '@domain/accounts';
 
 import { runRequest } from '../network';
 import { getServices } from '../services';
-import { type Session, useSessionStore } from './sessionStore';
+import { waitForState } from '../waitForState';
+import { useSessionStore } from './sessionStore';
 
 export const usePasswordChangeStore = create(() => ({
   /** While this device changes the password, its own revoked token must not sign it out. */
@@ -13,32 +14,15 @@ export const usePasswordChangeStore = create(() => ({
   completedCount: 0,
 }));
 
-function waitForSession(isExpected: (session: Session) => boolean): Promise<void> {
-  return new Promise((resolve) => {
-    function checkSession() {
-      const { session } = useSessionStore.getState();
-      if (!session || !isExpected(session)) return;
-      unsubscribe();
-      resolve();
-    }
-    const unsubscribe = useSessionStore.subscribe(checkSession);
-    checkSession();
-  });
-}
-
 /** Resolves when the session is loaded, so that a form stays busy until the next screen opens. */
-export function signInWithPassword({ email, password }: SignInInput): Promise<void> {
-  return runRequest(async () => {
-    await signInWithEmailAndPassword(getServices().auth, email, password);
-    await waitForSession((session) => !session.isCodeSignIn);
-  });
+export async function signInWithPassword({ email, password }: SignInInput): Promise<void> {
+  await runRequest(() => signInWithEmailAndPassword(getServices().auth, email, password));
+  await waitForState(useSessionStore, ({ session }) => session?.isCodeSignIn === false);
 }
 
-export function signInWithCodeToken(customToken: string): Promise<void> {
-  return runRequest(async () => {
-    await signInWithCustomToken(getServices().auth, customToken);
-    await waitForSession((session) => session.isCodeSignIn);
-  });
+export async function signInWithCodeToken(customToken: string): Promise<void> {
+  await runRequest(() => signInWithCustomToken(getServices().auth, customToken));
+  await waitForState(useSessionStore, ({ session }) => session?.isCodeSignIn === true);
 }
 
 /** The session listener then clears the account's data. */

@@ -21,14 +21,16 @@ interface PersistedStoreOptions<State> {
   /** Returns the part of a growing state that is written to the device. */
   limitState?: (state: NoInfer<State>) => NoInfer<State>;
   migrate?: (storedState: unknown, storedVersion: number) => unknown;
-  /** Keeps a large store out of start-up. Its owner awaits `persist.rehydrate()` before any write. */
+  /** Keeps a large store out of start-up. Its owner awaits `hydrateOnce` before any write. */
   isHydrationDeferred?: boolean;
 }
 
 const startupHydrators: (() => Promise<void> | void)[] = [];
 const accountStoreResetters: (() => void)[] = [];
+const deferredHydrations = new Map<object, Promise<void> | void>();
 
 addAccountCleanupTask(() => {
+  deferredHydrations.clear();
   accountStoreResetters.forEach((resetStore) => resetStore());
   return encryptedStorage.removeItemsWithPrefix('account.');
 });
@@ -90,4 +92,12 @@ export function createPersistedStore<State extends object>({
 
 export async function hydrateStores(): Promise<void> {
   await Promise.all(startupHydrators.map(async (hydrateStore) => hydrateStore()));
+}
+
+/** Reads a deferred store from the device, once for each sign-in. */
+export async function hydrateOnce(store: {
+  persist: { rehydrate: () => Promise<void> | void };
+}): Promise<void> {
+  if (!deferredHydrations.has(store)) deferredHydrations.set(store, store.persist.rehydrate());
+  await deferredHydrations.get(store);
 }

@@ -1,1 +1,1 @@
-export { createPersistedStore, hydrateStores } from './createPersistedStore';
+export { createPersistedStore, hydrateOnce, hydrateStores } from './createPersistedStore';

@@ -5,7 +5,7 @@ import { matchesQuery, parseQuery, useContactLookup } from '@/features/contacts'
 import { useCurrentEmployee, usePrivateProfile } from '@/shared/session';
 import type { Chat } from '@domain/chats';
 
-import { useChatSyncStore } from './useChatSync';
+import { useChatSyncState } from './useChatSync';
 import { type ChatFilter, createLocalDirectChat, getPeerId, sortChats } from '../list/chatList';
 import { getUnreadCount } from '../list/unreadCounts';
 import { useQueueStore } from '../queue/messageQueue';
@@ -31,7 +31,7 @@ export function useLocalDirectChats(): Chat[] {
 
 export function useChatList(filter: ChatFilter, queryText: string) {
   const userId = useCurrentEmployee().id;
-  const sync = useChatSyncStore();
+  const sync = useChatSyncState();
   const listState = useChatListStore();
   const localChats = useLocalDirectChats();
   const pinnedIds = usePrivateProfile()?.pinnedChatIds;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { runRequest } from '@/shared/network';
 import { createPersistedStore } from '@/shared/storage';
+import { waitForState } from '@/shared/waitForState';
 import { type Chat, chatMemberSchema, chatSchema } from '@domain/chats';
 
 const STORED_CHATS_MAX_COUNT = 500;
@@ -46,11 +46,6 @@ export const useChatListStore = createPersistedStore({
 });
 
 /** Resolves when the list's listener has reported a chat that a function has just created. */
-export async function waitForChat(chatId: string): Promise<void> {
-  if (useChatListStore.getState().chatsById[chatId]) return;
-  let unsubscribe: (() => void) | undefined;
-  const chatReported = new Promise<void>((resolve) => {
-    unsubscribe = useChatListStore.subscribe(({ chatsById }) => chatsById[chatId] && resolve());
-  });
-  await runRequest(() => chatReported).finally(unsubscribe);
+export function waitForChat(chatId: string): Promise<void> {
+  return waitForState(useChatListStore, ({ chatsById }) => chatId in chatsById);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getAccountSignal } from '@/shared/accountScope';
-import { createPersistedStore } from '@/shared/storage';
+import { createPersistedStore, hydrateOnce } from '@/shared/storage';
 
 import { MESSAGE_PAGE_SIZE, type MessagePage, messagePageSchema } from '../history/history';
 
@@ -21,17 +21,6 @@ export const useMessageCacheStore = createPersistedStore({
   initialState: { pages: [] },
 });
 
-const hydrationByAccount = new WeakMap<AbortSignal, Promise<void> | void>();
-
-/** Reads the cache from the device, once for each sign-in. */
-export async function hydrateMessageCache(): Promise<void> {
-  const accountSignal = getAccountSignal();
-  if (!hydrationByAccount.has(accountSignal)) {
-    hydrationByAccount.set(accountSignal, useMessageCacheStore.persist.rehydrate());
-  }
-  await hydrationByAccount.get(accountSignal);
-}
-
 function evictOldestPages(pages: CachedPage[]): CachedPage[] {
   let textLength = 0;
   return pages.slice(0, CACHED_CHATS_MAX_COUNT).filter(({ messages }) => {
@@ -42,7 +31,7 @@ function evictOldestPages(pages: CachedPage[]): CachedPage[] {
 
 async function replacePage(chatId: string, page: MessagePage | null): Promise<void> {
   const accountSignal = getAccountSignal();
-  await hydrateMessageCache();
+  await hydrateOnce(useMessageCacheStore);
   if (accountSignal.aborted) return;
   const otherPages = useMessageCacheStore
     .getState()

@@ -6,13 +6,13 @@ import { ContactActions } from './ContactActions';
 import { ContactDetails } from './ContactDetails';
 import { ContactSummary } from './ContactSummary';
 import { useContact } from '../hooks/useContacts';
-import { useDirectorySyncStore } from '../hooks/useDirectorySync';
+import { useDirectorySyncState } from '../hooks/useDirectorySync';
 import { useDirectoryStore } from '../store/directoryStore';
 
 /** The contact card: a screen of its own on a phone, the detail pane on a tablet. */
 export function ContactView({ employeeId }: { employeeId: string }) {
   const { t } = useTranslation();
-  const syncState = useDirectorySyncStore();
+  const syncState = useDirectorySyncState();
   const isComplete = useDirectoryStore((state) => state.isComplete);
   const data = useContact(employeeId) ?? (isComplete ? null : undefined);
 

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo } from 'react';
 import type { ListResource } from '@/shared/data';
 
 import { useContactIndex } from './useContacts';
-import { useDirectorySyncStore } from './useDirectorySync';
+import { useDirectorySyncState } from './useDirectorySync';
 import { searchContacts } from '../search/searchContacts';
 import { parseQuery, type SearchQuery } from '../search/searchQuery';
 import { type Contact, useDirectoryStore } from '../store/directoryStore';
@@ -14,7 +14,7 @@ export function useContactSearch(
 ): ListResource<Contact> & { query: SearchQuery } {
   const index = useContactIndex();
   const isComplete = useDirectoryStore((state) => state.isComplete);
-  const syncState = useDirectorySyncStore();
+  const syncState = useDirectorySyncState();
   const deferredText = useDeferredValue(queryText);
 
   const query = useMemo(() => parseQuery(deferredText), [deferredText]);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { ListResource } from '@/shared/data';
 
 import { type Contact, useDirectoryStore } from '../store/directoryStore';
-import { useDirectorySyncStore } from './useDirectorySync';
+import { useDirectorySyncState } from './useDirectorySync';
 
 /** Former employees who can be reactivated: a deleted account, whose name is empty, is not listed. */
 export function useDeactivatedContacts(): ListResource<Contact> {
@@ -15,5 +15,5 @@ export function useDeactivatedContacts(): ListResource<Contact> {
       ),
     [contactsById],
   );
-  return { ...useDirectorySyncStore(), data: isComplete ? contacts : undefined };
+  return { ...useDirectorySyncState(), data: isComplete ? contacts : undefined };
 }

@@ -1,19 +1,10 @@
-import { useEffect } from 'react';
-import { create } from 'zustand';
-
 import { getAccountSignal } from '@/shared/accountScope';
-import { type Resource, useSubscription } from '@/shared/data';
+import { createSync } from '@/shared/data';
 import type { Observer, Unsubscribe } from '@/shared/firebase';
 
 import { fetchContactPage, subscribeToContactChanges } from '../api/directoryApi';
-import { mergeContacts, useDirectoryStore } from '../store/directoryStore';
-
-/** The state of the one running sync, for the lists that show the directory. */
-export const useDirectorySyncStore = create<Omit<Resource<never>, 'data'>>(() => ({
-  error: undefined,
-  isRefreshing: false,
-  refresh: () => undefined,
-}));
+import { loadDirectory, saveContacts } from '../store/directoryStorage';
+import { useDirectoryStore } from '../store/directoryStore';
 
 /** The first download goes page by page: one snapshot of 10,000 documents would block the UI. */
 async function downloadDirectory(isCancelled: () => boolean): Promise<void> {
@@ -22,9 +13,8 @@ async function downloadDirectory(isCancelled: () => boolean): Promise<void> {
   do {
     page = await fetchContactPage(syncCursor, page?.nextPageStart);
     if (isCancelled()) return;
-    mergeContacts(page.contacts);
+    saveContacts(page.contacts, { isComplete: !page.nextPageStart });
   } while (page.nextPageStart);
-  useDirectoryStore.setState({ isComplete: true });
 }
 
 function syncDirectory({ next, error }: Observer<true>): Unsubscribe {
@@ -34,12 +24,12 @@ function syncDirectory({ next, error }: Observer<true>): Unsubscribe {
   const isCancelled = () => isStopped || accountSignal.aborted;
 
   async function startSync() {
-    if (!useDirectoryStore.getState().isComplete) await useDirectoryStore.persist.rehydrate();
+    await loadDirectory();
     if (!useDirectoryStore.getState().isComplete) await downloadDirectory(isCancelled);
     if (isCancelled()) return;
     unsubscribe = subscribeToContactChanges(useDirectoryStore.getState().syncCursor, {
       next(contacts) {
-        mergeContacts(contacts);
+        saveContacts(contacts, { isComplete: true });
         next(true);
       },
       error,
@@ -54,10 +44,5 @@ function syncDirectory({ next, error }: Observer<true>): Unsubscribe {
 }
 
 /** Keeps the device's copy of the directory current while an employee is signed in. */
-export function useDirectorySync(): void {
-  const { error, isRefreshing, refresh } = useSubscription(syncDirectory);
-  useEffect(
-    () => useDirectorySyncStore.setState({ error, isRefreshing, refresh }),
-    [error, isRefreshing, refresh],
-  );
-}
+export const { useSync: useDirectorySync, useSyncState: useDirectorySyncState } =
+  createSync(syncDirectory);

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { create } from 'zustand';
 
-import { getCurrentUserId } from '@/shared/session';
-import { createPersistedStore } from '@/shared/storage';
+import { addAccountCleanupTask } from '@/shared/accountScope';
 import { employeeSchema } from '@domain/employees';
 
 export const contactSchema = employeeSchema.pick({
@@ -18,36 +18,17 @@ export const contactSchema = employeeSchema.pick({
 });
 export type Contact = z.infer<typeof contactSchema>;
 
-/** Every approved employee, former ones included: their old messages keep their name. */
-export const useDirectoryStore = createPersistedStore({
-  name: 'directory',
-  version: 1,
-  isHydrationDeferred: true,
-  schema: z.object({
-    contactsById: z.record(z.string(), contactSchema),
-    /** The newest `updatedAt` received. */
-    syncCursor: z.number(),
-    /** False until the first download has finished. */
-    isComplete: z.boolean(),
-  }),
-  initialState: { contactsById: {}, syncCursor: 0, isComplete: false },
-});
-
-export function mergeContacts(contacts: Contact[]): void {
-  const { contactsById, syncCursor } = useDirectoryStore.getState();
-  const changedContacts = contacts.filter(
-    ({ id, updatedAt }) => contactsById[id]?.updatedAt !== updatedAt,
-  );
-  if (changedContacts.length === 0) return;
-
-  useDirectoryStore.setState({
-    contactsById: {
-      ...contactsById,
-      ...Object.fromEntries(changedContacts.map((contact) => [contact.id, contact])),
-    },
-    // The own document can hold a pending write, whose time is an estimate by the device's clock.
-    syncCursor: changedContacts
-      .filter((contact) => contact.id !== getCurrentUserId())
-      .reduce((cursor, contact) => Math.max(cursor, contact.updatedAt), syncCursor),
-  });
+interface DirectoryState {
+  contactsById: Record<string, Contact>;
+  /** The newest `updatedAt` received. */
+  syncCursor: number;
+  /** False until the first download has finished. */
+  isComplete: boolean;
 }
+
+const EMPTY_DIRECTORY: DirectoryState = { contactsById: {}, syncCursor: 0, isComplete: false };
+
+/** Every approved employee, former ones included: their old messages keep their name. */
+export const useDirectoryStore = create(() => EMPTY_DIRECTORY);
+
+addAccountCleanupTask(() => useDirectoryStore.setState(EMPTY_DIRECTORY));
