@@ -3,7 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { i18n } from '@/shared/i18n';
 import { PINNED_CHATS_MAX_COUNT } from '@domain/privateProfile';
 import { chatCallables } from '@functions/chats';
-import { db, readCollection } from '@tests/support/backend';
+import { sendNotification } from '@functions/notifications';
+import { db, readCollection, services } from '@tests/support/backend';
 import { callFunction } from '@tests/support/callFunction';
 import {
   addTestMessage,
@@ -21,9 +22,16 @@ import {
   openChat,
   renderChatList,
   renderDirectChat,
+  sendMessage,
 } from '@tests/support/phone/chats';
-import { setOnline, setWindowSize } from '@tests/support/phone/device';
-import { fillField, pressButton, pressControl, user } from '@tests/support/phone/renderApp';
+import { device, setOnline, setWindowSize } from '@tests/support/phone/device';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  user,
+} from '@tests/support/phone/renderApp';
 
 import { getOpenChatId } from './hooks/useOpenChat';
 import { getDraft } from './store/draftStore';
@@ -224,4 +232,25 @@ describe('groups', () => {
 
     expect(texts).toEqual(['1 участник', '2 участника', '5 участников', '21 участник']);
   });
+});
+
+it("shows another chat's push, but not the open chat's", async () => {
+  const { employee, chatId } = await renderDirectChat([{}]);
+
+  await sendNotification(services, [employee.id], { type: 'chatMessage', targetId: chatId });
+  await sendNotification(services, [employee.id], { type: 'chatMessage', targetId: 'other-chat' });
+
+  expect(device.shownNotifications).toMatchObject([{ targetId: 'other-chat' }]);
+});
+
+it('warns of an unsent message before sign-out', async () => {
+  await renderDirectChat([{}]);
+  setOnline(false);
+  await sendMessage('On my way');
+  await pressButton('Back');
+
+  await openTab('Profile');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^1 message has not been sent/)).toBeOnTheScreen();
 });
