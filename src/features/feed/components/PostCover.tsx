@@ -5,8 +5,14 @@ import { RemoteImage } from '@/shared/ui';
 
 export const COVER_ASPECT_RATIO = 7 / 3;
 
-export function PostCover({ path, isRounded = false }: { path: string; isRounded?: boolean }) {
-  return <RemoteImage path={path} style={[styles.cover, isRounded && styles.rounded]} />;
+interface PostCoverProps {
+  path: string;
+  isRounded?: boolean;
+  hasRetryButton?: boolean;
+}
+
+export function PostCover({ isRounded = false, ...imageProps }: PostCoverProps) {
+  return <RemoteImage {...imageProps} style={[styles.cover, isRounded && styles.rounded]} />;
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ export const PostRow = memo(function PostRow({ post, isSelected, onPress }: Post
     <ListRow
       leading={
         post.coverUrl ? (
-          <RemoteImage path={post.coverUrl} style={styles.thumbnail} />
+          <RemoteImage path={post.coverUrl} hasRetryButton={false} style={styles.thumbnail} />
         ) : (
           <IconBox {...POST_KIND_ICONS[post.kind]} size="large" />
         )

@@ -15,7 +15,7 @@ export function NewsCard({ post, onPress }: { post: Post; onPress: () => void })
   const { formatDateTime } = useDateFormat();
   return (
     <Card padding="none" onPress={onPress}>
-      {post.coverUrl !== null && <PostCover path={post.coverUrl} />}
+      {post.coverUrl !== null && <PostCover path={post.coverUrl} hasRetryButton={false} />}
       <View style={styles.texts}>
         {post.mustRead && <MustReadChip postId={post.id} />}
         <Text variant={post.coverUrl ? 'cardTitle' : 'headline'}>{post.title}</Text>
