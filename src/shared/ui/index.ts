@@ -49,7 +49,7 @@ export { Banner, OfflineBanner } from './states/Banner';
 export type { BannerProps } from './states/Banner';
 export { EmptyState, ErrorState, NoMatchesState } from './states/EmptyState';
 export { ErrorBoundary } from './states/ErrorBoundary';
-export { ProgressBar } from './states/ProgressBar';
+export { ProgressBar, ProgressRow } from './states/ProgressBar';
 export { ResourceList } from './states/ResourceList';
 export { DetailSkeleton, ResourceView } from './states/ResourceView';
 export { Skeleton, SkeletonBlock, SkeletonRows } from './states/Skeleton';

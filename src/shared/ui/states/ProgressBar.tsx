@@ -1,9 +1,15 @@
 import { View } from 'react-native';
 
 import { createStyles, radius, spacing } from '../../theme';
+import { Text } from '../content/Text';
 
-/** `progress` is a fraction from 0 to 1. */
-export function ProgressBar({ progress, label }: { progress: number; label: string }) {
+interface ProgressProps {
+  /** A fraction from 0 to 1. */
+  progress: number;
+  label: string;
+}
+
+export function ProgressBar({ progress, label }: ProgressProps) {
   const styles = useStyles();
   const percent = Math.round(progress * 100);
   return (
@@ -21,7 +27,21 @@ export function ProgressBar({ progress, label }: { progress: number; label: stri
   );
 }
 
+/** A progress bar under its visible label, as the last row of a card. */
+export function ProgressRow(props: ProgressProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Text aria-hidden variant="meta" color="muted">
+        {props.label}
+      </Text>
+      <ProgressBar {...props} />
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  row: { gap: spacing.sm, padding: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
   track: {
     height: spacing.xs,
     overflow: 'hidden',

@@ -5,7 +5,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-nativ
 
 import { Banner, OfflineBanner } from './Banner';
 import { ErrorState } from './EmptyState';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonCards, SkeletonRows } from './Skeleton';
 import type { ListResource } from '../../data';
 import { getErrorMessage, getErrorReason } from '../../errors';
 import { spacing, useTheme } from '../../theme';
@@ -28,7 +28,7 @@ interface ResourceListProps<T> extends Pick<FlashListProps<T>, 'getItemType' | '
   scrollResetKey?: unknown;
 }
 
-const DEFAULT_SKELETON = (
+const ROWS_SKELETON = (
   <Card padding="md">
     <SkeletonRows />
   </Card>
@@ -46,9 +46,9 @@ export function ResourceList<T extends { id: string }>({
   resource,
   renderItem,
   empty,
-  skeleton = DEFAULT_SKELETON,
   header,
   layout = 'cards',
+  skeleton = layout === 'cards' ? <SkeletonCards /> : ROWS_SKELETON,
   scrollResetKey,
   ...listProps
 }: ResourceListProps<T>) {

@@ -4,8 +4,10 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { radius, spacing, useTheme } from '../../theme';
+import { Card } from '../content/Card';
 
 const PULSE_DURATION_MS = 800;
+const CARD_COUNT = 3;
 const ROW_LINE_WIDTHS = [
   ['50%', '80%'],
   ['40%', '68%'],
@@ -45,20 +47,46 @@ export function SkeletonBlock({
   return <View style={{ width, height, borderRadius, backgroundColor }} />;
 }
 
+function SkeletonRow({
+  titleWidth,
+  subtitleWidth,
+}: Record<'titleWidth' | 'subtitleWidth', ViewStyle['width']>) {
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock width={48} height={48} />
+      <View style={styles.lines}>
+        <SkeletonBlock width={titleWidth} />
+        <SkeletonBlock width={subtitleWidth} />
+      </View>
+    </View>
+  );
+}
+
 /** The placeholder of a list whose rows have an avatar or an icon and two lines. */
 export function SkeletonRows({ rowCount = ROW_LINE_WIDTHS.length }: { rowCount?: number }) {
   return (
     <Skeleton>
       {ROW_LINE_WIDTHS.slice(0, rowCount).map(([titleWidth, subtitleWidth]) => (
-        <View key={titleWidth} style={styles.row}>
-          <SkeletonBlock width={48} height={48} />
-          <View style={styles.lines}>
-            <SkeletonBlock width={titleWidth} />
-            <SkeletonBlock width={subtitleWidth} />
-          </View>
-        </View>
+        <SkeletonRow key={titleWidth} titleWidth={titleWidth} subtitleWidth={subtitleWidth} />
       ))}
     </Skeleton>
+  );
+}
+
+/** The placeholder of a list whose cards have a person and a text. */
+export function SkeletonCards() {
+  return (
+    <View style={styles.skeleton}>
+      {ROW_LINE_WIDTHS.slice(0, CARD_COUNT).map(([, textWidth]) => (
+        <Card key={textWidth} padding="md">
+          <Skeleton>
+            <SkeletonRow titleWidth="50%" subtitleWidth="30%" />
+            <SkeletonBlock />
+            <SkeletonBlock width={textWidth} />
+          </Skeleton>
+        </Card>
+      ))}
+    </View>
   );
 }
 

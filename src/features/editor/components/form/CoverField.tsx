@@ -6,7 +6,7 @@ import { PostCover } from '@/features/feed';
 import { useAction } from '@/shared/data';
 import { pickImage, uploadFile } from '@/shared/files';
 import { spacing } from '@/shared/theme';
-import { Card, IconBox, IconButton, ListRow, ProgressBar } from '@/shared/ui';
+import { Card, IconBox, IconButton, ListRow, ProgressRow } from '@/shared/ui';
 
 const COVER_MAX_DIMENSION = 1600;
 
@@ -19,16 +19,20 @@ interface CoverFieldProps {
 
 export function CoverField({ postId, value, onChange, onUploadingChange }: CoverFieldProps) {
   const { t } = useTranslation();
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useState<number>();
+
+  function setUploading(isUploading: boolean) {
+    setProgress(isUploading ? 0 : undefined);
+    onUploadingChange(isUploading);
+  }
 
   const upload = useAction(async () => {
-    setProgress(0);
     const image = await pickImage({ maxDimension: COVER_MAX_DIMENSION });
     if (!image) return;
-    onUploadingChange(true);
+    setUploading(true);
     await uploadFile(image, { purpose: 'cover', parentId: postId, onProgress: setProgress })
       .then(onChange)
-      .finally(() => onUploadingChange(false));
+      .finally(() => setUploading(false));
   });
 
   return (
@@ -59,8 +63,8 @@ export function CoverField({ postId, value, onChange, onUploadingChange }: Cover
           onPress={upload.run}
         />
       )}
-      {upload.isRunning && (
-        <ProgressBar progress={progress} label={t('editor.form.uploadingCover')} />
+      {upload.isRunning && progress !== undefined && (
+        <ProgressRow progress={progress} label={t('editor.form.uploadingCover')} />
       )}
     </Card>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '@/shared/data';
 import { formatFileSize, openRemoteFile } from '@/shared/files';
-import { Button, Card, IconBox, ListRow, ProgressBar } from '@/shared/ui';
+import { Button, Card, IconBox, ListRow, ProgressRow } from '@/shared/ui';
 
 export interface DocumentCardProps {
   path: string;
@@ -36,7 +36,7 @@ export function DocumentCard({ path, name, sizeBytes }: DocumentCardProps) {
         }
       />
       {download.isRunning && (
-        <ProgressBar progress={progress} label={t('requests.document.downloading')} />
+        <ProgressRow progress={progress} label={t('requests.document.downloading')} />
       )}
     </Card>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '@/shared/data';
 import { pickPdf, uploadFile } from '@/shared/files';
 import { spacing } from '@/shared/theme';
-import { Card, IconBox, ListRow, ProgressBar } from '@/shared/ui';
+import { Card, IconBox, ListRow, ProgressRow } from '@/shared/ui';
 import type { ServiceRequest } from '@domain/requests';
 
 import { DocumentCard, type DocumentCardProps } from '../detail/DocumentCard';
@@ -20,19 +20,23 @@ interface DocumentFieldProps {
 
 export function DocumentField({ request, value, onChange, onUploadingChange }: DocumentFieldProps) {
   const { t } = useTranslation();
-  const [progress, setProgress] = useState(0);
+  const [progress, setProgress] = useState<number>();
   const [uploadedDocument, setUploadedDocument] = useState<DocumentCardProps>();
 
+  function setUploading(isUploading: boolean) {
+    setProgress(isUploading ? 0 : undefined);
+    onUploadingChange(isUploading);
+  }
+
   const upload = useAction(async () => {
-    setProgress(0);
     const file = await pickPdf();
     if (!file) return;
-    onUploadingChange(true);
+    setUploading(true);
     const path = await uploadFile(file, {
       purpose: 'document',
       parentId: request.id,
       onProgress: setProgress,
-    }).finally(() => onUploadingChange(false));
+    }).finally(() => setUploading(false));
     setUploadedDocument({ path, name: file.name, sizeBytes: file.sizeBytes });
     onChange(path);
   });
@@ -50,8 +54,8 @@ export function DocumentField({ request, value, onChange, onUploadingChange }: D
           trailing={null}
           onPress={upload.run}
         />
-        {upload.isRunning && (
-          <ProgressBar progress={progress} label={t('requests.document.uploading')} />
+        {upload.isRunning && progress !== undefined && (
+          <ProgressRow progress={progress} label={t('requests.document.uploading')} />
         )}
       </Card>
     </View>
