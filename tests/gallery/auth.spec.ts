@@ -3,10 +3,10 @@ import { expect } from '@playwright/test';
 import { getMailedCode } from '@tests/support/backend';
 import { fillField, getButton, getVisibleText, signIn } from '@tests/support/browser/app';
 import { test } from '@tests/support/browser/galleryTest';
-import { createTestEmail, createTestEmployee } from '@tests/support/employees';
+import { createTestEmployee } from '@tests/support/employees';
 
 test('sign-in and registration', async ({ page, texts: { auth }, captureScreen }) => {
-  const email = createTestEmail();
+  const email = 'nina.park@example.com';
   await page.goto('/');
   await expect(getButton(page, auth.signIn)).toBeVisible();
   await captureScreen('auth-sign-in');
