@@ -23,11 +23,11 @@ export const CODE_MAX_ATTEMPTS = 5;
 export const CODE_RESEND_INTERVAL_SECONDS = 60;
 export const CODE_MAX_SENDS_PER_DAY = 10;
 export const PASSWORD_MIN_LENGTH = 8;
-export const PASSWORD_MAX_LENGTH = 128;
+const PASSWORD_MAX_LENGTH = 128;
 
 export const currentPasswordSchema = z.string().min(1, withReason('required'));
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(PASSWORD_MIN_LENGTH, withReason('passwordTooShort'))
   .max(PASSWORD_MAX_LENGTH, withReason('tooLong'));

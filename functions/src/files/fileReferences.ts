@@ -7,7 +7,7 @@ import { deleteFile, type FileMetadata, fileMetadataSchema } from './fileStore';
 import { createError } from '../shared/errors';
 
 /** Returns the metadata of a complete file that was uploaded for `parent`; otherwise throws. */
-export async function requireUploadedFile(
+async function requireUploadedFile(
   db: Firestore,
   transaction: Transaction,
   path: string,

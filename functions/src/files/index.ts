@@ -5,12 +5,7 @@ import { deleteUnreferencedFiles } from './fileReferences';
 import { handleFileRequest } from './handleFileRequest';
 import type { Services } from '../shared/services';
 
-export {
-  markFileReferenced,
-  markFileUnreferenced,
-  replaceFileReference,
-  requireUploadedFile,
-} from './fileReferences';
+export { markFileReferenced, markFileUnreferenced, replaceFileReference } from './fileReferences';
 export { deleteFile } from './fileStore';
 
 export function createFileFunctions(services: Services) {

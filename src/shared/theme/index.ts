@@ -1,4 +1,4 @@
-export { getForegroundColor, getIdentityTint, themes } from './colors';
+export { getForegroundColor, getIdentityTint } from './colors';
 export type { ForegroundColor, TintName } from './colors';
 export { createStyles, ThemeProvider, useTheme } from './ThemeProvider';
 export { ANIMATION_DURATION_MS, radius, size, spacing } from './tokens';

@@ -12,7 +12,6 @@ export { PersonLine } from './content/PersonLine';
 export { RemoteImage } from './content/RemoteImage';
 export { Section, SectionTitle } from './content/Section';
 export { Text, TextSpan } from './content/Text';
-export { useImageSource } from './content/useImageSource';
 
 export { Button } from './controls/Button';
 export { ButtonRow } from './controls/ButtonRow';
