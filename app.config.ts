@@ -8,72 +8,68 @@ const BRAND_COLOR = '#D32F35';
 const purposeTexts = englishNativeTexts.ios;
 const applicationId = env.ARTEL_APPLICATION_ID ?? 'app.artel.portal';
 
-/** `rootPath` is the repository's root, relative to the Expo project that uses the config. */
-export function createAppConfig(rootPath: string): ExpoConfig {
-  const assetsPath = `${rootPath}/assets`;
-  return {
-    name: 'Artel',
-    slug: 'artel',
-    scheme: 'artel',
-    version: '1.0.0',
-    platforms: ['ios', 'android'],
-    userInterfaceStyle: 'automatic',
-    icon: `${assetsPath}/icon.png`,
-    locales: { en: `${assetsPath}/locales/en.json`, ru: `${assetsPath}/locales/ru.json` },
-    ios: {
-      bundleIdentifier: applicationId,
-      supportsTablet: true,
-      infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
+const config: ExpoConfig = {
+  name: 'Artel',
+  slug: 'artel',
+  scheme: 'artel',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: './assets/locales/en.json', ru: './assets/locales/ru.json' },
+  ios: {
+    bundleIdentifier: applicationId,
+    supportsTablet: true,
+    infoPlist: { UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait'] },
+  },
+  android: {
+    package: applicationId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
     },
-    android: {
-      package: applicationId,
-      allowBackup: false,
-      adaptiveIcon: {
-        foregroundImage: `${assetsPath}/adaptive-icon.png`,
-        monochromeImage: `${assetsPath}/adaptive-icon.png`,
-        backgroundColor: BRAND_COLOR,
-      },
-      blockedPermissions: [
-        'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-      ],
-    },
-    plugins: [
-      `${rootPath}/plugins/withAsyncStorageSize.js`,
-      ['expo-localization', { supportedLocales: ['en', 'ru'] }],
-      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-      ['expo-notifications', { icon: `${assetsPath}/notification-icon.png`, color: BRAND_COLOR }],
-      [
-        'expo-splash-screen',
-        { image: `${assetsPath}/splash-icon.png`, imageWidth: 120, backgroundColor: BRAND_COLOR },
-      ],
-      [
-        'expo-calendar',
-        {
-          writeOnlyAccess: true,
-          calendarPermission: purposeTexts.NSCalendarsUsageDescription,
-          writeOnlyCalendarPermission: purposeTexts.NSCalendarsWriteOnlyAccessUsageDescription,
-          remindersPermission: false,
-        },
-      ],
-      [
-        'expo-image-picker',
-        {
-          photosPermission: purposeTexts.NSPhotoLibraryUsageDescription,
-          cameraPermission: false,
-          microphonePermission: false,
-        },
-      ],
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
-    extra: {
-      ARTEL_FIREBASE_API_KEY: env.ARTEL_FIREBASE_API_KEY,
-      ARTEL_FIREBASE_PROJECT_ID: env.ARTEL_FIREBASE_PROJECT_ID,
-      ARTEL_FUNCTIONS_REGION: env.ARTEL_FUNCTIONS_REGION,
-      ARTEL_BUGSNAG_API_KEY: env.ARTEL_BUGSNAG_API_KEY,
-    },
-  };
-}
+  },
+  plugins: [
+    './plugins/withAsyncStorageSize.js',
+    ['expo-localization', { supportedLocales: ['en', 'ru'] }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-calendar',
+      {
+        writeOnlyAccess: true,
+        calendarPermission: purposeTexts.NSCalendarsUsageDescription,
+        writeOnlyCalendarPermission: purposeTexts.NSCalendarsWriteOnlyAccessUsageDescription,
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: purposeTexts.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: {
+    ARTEL_FIREBASE_API_KEY: env.ARTEL_FIREBASE_API_KEY,
+    ARTEL_FIREBASE_PROJECT_ID: env.ARTEL_FIREBASE_PROJECT_ID,
+    ARTEL_FUNCTIONS_REGION: env.ARTEL_FUNCTIONS_REGION,
+    ARTEL_BUGSNAG_API_KEY: env.ARTEL_BUGSNAG_API_KEY,
+  },
+};
 
-export default createAppConfig('.');
+export default config;

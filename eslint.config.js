@@ -45,7 +45,11 @@ module.exports = defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'functions/lib', 'android', 'ios', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: 600 },
+    },
     rules: {
       'import/order': [
         'error',

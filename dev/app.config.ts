@@ -2,12 +2,18 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { createAppConfig } from '../app.config';
+import rootConfig from '../app.config';
+
+// This project only serves JavaScript. The development build itself is made from the root's config.
+const { name, slug, scheme, version, userInterfaceStyle } = rootConfig;
 
 const config: ExpoConfig = {
-  ...createAppConfig('..'),
+  name,
+  slug,
+  scheme,
+  version,
+  userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
 };
 
 export default config;
