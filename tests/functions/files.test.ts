@@ -26,7 +26,7 @@ async function uploadFile(
     path = `files/${randomUUID()}`,
     content = PDF,
     purpose = 'document',
-    parentId = PARENT_ID as string,
+    parentId = PARENT_ID,
     name = 'Справка.pdf',
   } = {},
 ) {

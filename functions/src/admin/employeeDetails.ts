@@ -6,10 +6,10 @@ import { parseDocument } from '@domain/documents';
 import type { EmployeeDetails } from '@domain/employees';
 import { privateProfileSchema } from '@domain/privateProfile';
 
-import { defineCallable } from '../shared/callable';
-import { getEmployeeRef, getPrivateProfileRef } from '../shared/employees';
 import { addAuditEvent } from './auditLog';
 import { requireApprovedEmployee } from './requireApprovedEmployee';
+import { defineCallable } from '../shared/callable';
+import { getEmployeeRef, getPrivateProfileRef } from '../shared/employees';
 
 /** A callable, because the private profile that holds `birthDate` also holds the employee's settings. */
 export const getEmployeeDetails = defineCallable(

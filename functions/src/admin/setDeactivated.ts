@@ -4,12 +4,12 @@ import { setDeactivatedSchema } from '@domain/admin';
 
 import { leaveAllGroups } from '../chats';
 import { deleteDeviceTokens } from '../notifications';
-import { defineCallable } from '../shared/callable';
-import { getEmployeeRef } from '../shared/employees';
 import { addAuditEvent } from './auditLog';
 import { syncCustomClaims } from './claims';
 import { assertNotLastAdmin } from './lastAdmin';
 import { requireApprovedEmployee } from './requireApprovedEmployee';
+import { defineCallable } from '../shared/callable';
+import { getEmployeeRef } from '../shared/employees';
 
 /**
  * The document ends access at once. The sign-in itself stays valid, so that the employee's phone

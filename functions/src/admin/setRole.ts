@@ -2,12 +2,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { setRoleSchema } from '@domain/admin';
 
-import { defineCallable } from '../shared/callable';
-import { getEmployeeRef } from '../shared/employees';
 import { addAuditEvent } from './auditLog';
 import { syncCustomClaims } from './claims';
 import { assertNotLastAdmin } from './lastAdmin';
 import { requireApprovedEmployee } from './requireApprovedEmployee';
+import { defineCallable } from '../shared/callable';
+import { getEmployeeRef } from '../shared/employees';
 
 export const setRole = defineCallable(
   { role: 'admin', schema: setRoleSchema },

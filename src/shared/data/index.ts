@@ -1,4 +1,4 @@
-export { createListCache, useCachedList } from './listCache';
+export { createListCache, useCachedItem, useCachedList } from './listCache';
 export { useAction } from './useAction';
 export { subscribeToPromise, useFetch } from './useFetch';
 export { usePagedSubscription } from './usePagedSubscription';

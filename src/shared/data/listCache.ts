@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { getAccountSignal } from '../accountScope';
 import { createPersistedStore } from '../storage';
 import type { ListResource } from './usePagedSubscription';
+import type { Resource } from './useSubscription';
 
 interface ListCacheOptions<T> {
   name: string;
@@ -32,9 +33,11 @@ export function createListCache<T>({
   });
 }
 
+type ListCache<T> = ReturnType<typeof createListCache<T>>;
+
 /** Mirrors `resource` into `cache`, and returns the cached items until the server answers. */
 export function useCachedList<T>(
-  cache: ReturnType<typeof createListCache<T>>,
+  cache: ListCache<T>,
   resource: ListResource<T>,
 ): ListResource<T> & { syncedAt: number | undefined } {
   const { items, syncedAt } = useStore(cache);
@@ -46,4 +49,14 @@ export function useCachedList<T>(
   }, [cache, data, accountSignal]);
 
   return { ...resource, data: data ?? items, syncedAt };
+}
+
+/** Returns the item of a cached list until the server answers with the document itself. */
+export function useCachedItem<T extends { id: string }>(
+  cache: ListCache<T>,
+  id: string,
+  { data, ...resource }: Resource<T | null>,
+): Resource<T | null> {
+  const cachedItem = useStore(cache, ({ items }) => items?.find((item) => item.id === id));
+  return { ...resource, data: data === undefined ? cachedItem : data };
 }

@@ -19,9 +19,9 @@ import {
 import { grantableRoleSchema } from '@domain/admin';
 import type { Employee } from '@domain/employees';
 
-import { subscribeToEmployee } from '../api/employeesApi';
 import { DeactivationButton } from './DeactivationButton';
 import { RoleSwitch } from './RoleSwitch';
+import { subscribeToEmployee } from '../api/employeesApi';
 
 /** An employee's roles and access: a screen of its own on a phone, the detail pane on a tablet. */
 export function EmployeeView({ employeeId }: { employeeId: string }) {

@@ -2,9 +2,9 @@ import { memo } from 'react';
 
 import { Avatar, ListRow, SelectionMark } from '@/shared/ui';
 
+import { HighlightedText } from './HighlightedText';
 import type { SearchQuery } from '../search/searchQuery';
 import type { Contact } from '../store/directoryStore';
-import { HighlightedText } from './HighlightedText';
 
 export function ContactAvatar({ contact, size }: { contact: Contact | undefined; size?: number }) {
   return (
@@ -42,7 +42,7 @@ export const ContactRow = memo(function ContactRow({
       leading={<ContactAvatar contact={contact} />}
       title={<HighlightedText text={contact.fullName} query={query} />}
       subtitle={
-        <HighlightedText text={`${contact.position} · ${contact.department}`} query={query} />
+        <HighlightedText text={`${contact.position}\u00A0· ${contact.department}`} query={query} />
       }
       trailing={isCheckbox ? <SelectionMark isSelected={isChecked} /> : undefined}
       isSelected={isSelected}

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import type { ListResource } from '@/shared/data';
 
-import { type Contact, useDirectoryStore } from '../store/directoryStore';
 import { useDirectorySyncState } from './useDirectorySync';
+import { type Contact, useDirectoryStore } from '../store/directoryStore';
 
 /** Former employees who can be reactivated: a deleted account, whose name is empty, is not listed. */
 export function useDeactivatedContacts(): ListResource<Contact> {

@@ -7,7 +7,6 @@ import {
   Header,
   NoMatchesState,
   ResourceList,
-  RowGroupItem,
   Screen,
   SearchField,
   SectionTitle,
@@ -52,7 +51,7 @@ export function ContactListScreen() {
         </Header>
         <ResourceList
           resource={search}
-          layout="grouped"
+          layout="rows"
           scrollResetKey={search.query}
           header={
             count > 0 && (
@@ -76,15 +75,13 @@ export function ContactListScreen() {
               />
             )
           }
-          renderItem={(contact, index) => (
-            <RowGroupItem isFirst={index === 0} isLast={index === count - 1}>
-              <ContactRow
-                contact={contact}
-                query={search.query}
-                isSelected={contact.id === selection.selectedId}
-                onPress={selection.selectItem}
-              />
-            </RowGroupItem>
+          renderItem={(contact) => (
+            <ContactRow
+              contact={contact}
+              query={search.query}
+              isSelected={contact.id === selection.selectedId}
+              onPress={selection.selectItem}
+            />
           )}
         />
       </Screen>

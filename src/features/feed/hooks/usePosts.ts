@@ -1,7 +1,12 @@
 import { useCallback, useMemo } from 'react';
-import { useStore } from 'zustand';
 
-import { type Resource, useCachedList, usePagedSubscription, useSubscription } from '@/shared/data';
+import {
+  type Resource,
+  useCachedItem,
+  useCachedList,
+  usePagedSubscription,
+  useSubscription,
+} from '@/shared/data';
 import { useNow } from '@/shared/useNow';
 import { hasEventEnded, type Post } from '@domain/posts';
 
@@ -21,9 +26,8 @@ export function useFeed() {
 
 /** A post of the feed comes from the device's copy until the server answers. */
 export function usePost(postId: string): Resource<Post | null> {
-  const cachedPost = useStore(feedCache).items?.find(({ id }) => id === postId);
-  const { data = cachedPost, ...resource } = useSubscription<Post | null>(
+  const resource = useSubscription<Post | null>(
     useCallback((observer) => subscribeToPost(postId, observer), [postId]),
   );
-  return { ...resource, data };
+  return useCachedItem(feedCache, postId, resource);
 }

@@ -1,7 +1,12 @@
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 
-import { type Resource, useCachedList, usePagedSubscription, useSubscription } from '@/shared/data';
+import {
+  type Resource,
+  useCachedItem,
+  useCachedList,
+  usePagedSubscription,
+  useSubscription,
+} from '@/shared/data';
 import type { Question } from '@domain/questions';
 
 import { subscribeToOwnQuestion, subscribeToOwnQuestions } from '../api/questionsApi';
@@ -12,9 +17,8 @@ export function useOwnQuestions() {
 }
 
 export function useOwnQuestion(questionId: string): Resource<Question | null> {
-  const cachedQuestion = useStore(ownQuestionsCache).items?.find(({ id }) => id === questionId);
-  const { data = cachedQuestion, ...resource } = useSubscription<Question | null>(
+  const resource = useSubscription<Question | null>(
     useCallback((observer) => subscribeToOwnQuestion(questionId, observer), [questionId]),
   );
-  return { ...resource, data };
+  return useCachedItem(ownQuestionsCache, questionId, resource);
 }

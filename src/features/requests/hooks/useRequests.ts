@@ -1,7 +1,12 @@
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 
-import { type Resource, useCachedList, usePagedSubscription, useSubscription } from '@/shared/data';
+import {
+  type Resource,
+  useCachedItem,
+  useCachedList,
+  usePagedSubscription,
+  useSubscription,
+} from '@/shared/data';
 import { useCurrentEmployee } from '@/shared/session';
 import type { RequestEvent, ServiceRequest } from '@domain/requests';
 
@@ -27,11 +32,10 @@ export function useOwnRequests() {
 
 /** An own request comes from the device's copy until the server answers. */
 export function useRequest(requestId: string): Resource<ServiceRequest | null> {
-  const cachedRequest = useStore(ownRequestsCache).items?.find(({ id }) => id === requestId);
-  const { data = cachedRequest, ...resource } = useSubscription<ServiceRequest | null>(
+  const resource = useSubscription<ServiceRequest | null>(
     useCallback((observer) => subscribeToRequest(requestId, observer), [requestId]),
   );
-  return { ...resource, data };
+  return useCachedItem(ownRequestsCache, requestId, resource);
 }
 
 export function useRequestEvents(requestId: string) {

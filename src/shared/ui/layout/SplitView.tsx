@@ -25,7 +25,10 @@ export function SplitView({ selection, placeholder, renderDetail, children }: Sp
 
   return (
     <View style={styles.row}>
-      <View style={[isBesideList ? styles.listPane : styles.pane, isListHidden && styles.hidden]}>
+      <View
+        aria-hidden={isListHidden}
+        style={[isBesideList ? styles.listPane : styles.pane, isListHidden && styles.hidden]}
+      >
         {children}
       </View>
       {selectedId !== undefined && (
@@ -42,5 +45,6 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   pane: { flex: 1 },
   listPane: { width: '45%', maxWidth: 380, borderRightWidth: 1, borderRightColor: colors.border },
-  hidden: { display: 'none' },
+  // Off screen, not `display: none`: without a layout FlashList would render every row.
+  hidden: { position: 'absolute', top: 0, bottom: 0, right: '100%', width: '100%' },
 }));

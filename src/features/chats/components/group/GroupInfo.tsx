@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSubscription } from '@/shared/data';
 import { useAppNavigation } from '@/shared/routes';
 import { useCurrentEmployee } from '@/shared/session';
-import { Header, IconButton, ResourceList, RowGroupItem, Screen } from '@/shared/ui';
+import { Header, IconButton, ResourceList, Screen } from '@/shared/ui';
 import type { Chat, ChatMember } from '@domain/chats';
 
 import { GroupSummary } from './GroupSummary';
@@ -46,17 +46,15 @@ export function GroupInfo({ chat }: { chat: Chat }) {
       />
       <ResourceList
         resource={{ ...admins, data: members }}
-        layout="grouped"
+        layout="rows"
         header={<GroupSummary chat={chat} isAdmin={isAdmin} />}
         empty={<></>}
-        renderItem={({ id }, index) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === members.length - 1}>
-            <MemberRow
-              employeeId={id}
-              trailing={admins.data?.some((admin) => admin.employeeId === id) && <AdminChip />}
-              onPress={() => (isAdmin && id !== userId ? setMenuMemberId(id) : openContact(id))}
-            />
-          </RowGroupItem>
+        renderItem={({ id }) => (
+          <MemberRow
+            employeeId={id}
+            trailing={admins.data?.some((admin) => admin.employeeId === id) && <AdminChip />}
+            onPress={() => (isAdmin && id !== userId ? setMenuMemberId(id) : openContact(id))}
+          />
         )}
       />
       {isRenaming && <RenameGroupSheet chat={chat} onClose={() => setIsRenaming(false)} />}
