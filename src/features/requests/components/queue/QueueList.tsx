@@ -51,6 +51,7 @@ export function QueueList({ queue, renderRequest, onSearch }: QueueListProps) {
         />
       </Header>
       <ResourceList
+        testID="hrQueue"
         resource={queue.requests}
         scrollResetKey={`${status}:${filter}`}
         header={
