@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { DomainError } from '@domain/errors';
 
@@ -57,7 +58,8 @@ export function useSubscription<T>(
     const unsubscribe = subscribe({
       next(data) {
         clearTimeout(timer);
-        setResult({ dataKey, attemptIndex, data });
+        const nextResult = { dataKey, attemptIndex, data };
+        setResult((previous) => (shallow(previous, nextResult) ? previous : nextResult));
       },
       error: handleError,
     });
