@@ -28,12 +28,18 @@ export const encryptedStorage = {
 
   setItem: (key: string, value: string) => enqueueOperation(() => writeValue(key, value)),
 
-  /** Calls `getValue` when the write's turn comes. A null value skips the write. */
-  setItemLazily: (key: string, getValue: () => string | null) =>
-    enqueueOperation(async () => {
+  /**
+   * Calls `getValue` when the write's turn comes, and not in the current task: serializing a large
+   * state would delay the frame that shows it. A null value skips the write.
+   */
+  setItemLazily(key: string, getValue: () => string | null) {
+    const nextTask = new Promise((resolve) => setTimeout(resolve));
+    return enqueueOperation(async () => {
+      await nextTask;
       const value = getValue();
       if (value !== null) await writeValue(key, value);
-    }),
+    });
+  },
 
   removeItem: (key: string) => enqueueOperation(() => removeChunkedValue(key)),
 
