@@ -14,6 +14,7 @@ import {
   createTestGroup,
   readChat,
   readMembers,
+  readMessages,
 } from '@tests/support/chats';
 import { createTestEmployee } from '@tests/support/employees';
 import { createNumberedTexts } from '@tests/support/messages';
@@ -33,7 +34,9 @@ import {
   user,
 } from '@tests/support/phone/renderApp';
 
+import * as chatsApi from './api/chatsApi';
 import { getOpenChatId } from './hooks/useOpenChat';
+import { markChatRead } from './list/readPositions';
 import { getDraft } from './store/draftStore';
 import { useMessageCacheStore } from './store/messageCacheStore';
 
@@ -82,6 +85,19 @@ describe('unread badges', () => {
     await waitFor(async () =>
       expect(await readMembers(chatId)).toMatchObject([{ lastReadAt }, { lastReadAt }]),
     );
+  });
+
+  it('saves a burst of read positions with one write', async () => {
+    const { employee, chatId } = await createDirectChat([{}, {}, {}], 3);
+    await renderChatList(employee);
+    await screen.findByLabelText('Chats, 3 unread');
+    const instants = (await readMessages(chatId)).map((message) => message.createdAt);
+    const savePosition = jest.spyOn(chatsApi, 'saveReadPosition');
+
+    instants.forEach((instant) => markChatRead(chatId, instant));
+
+    await waitFor(() => expect(savePosition.mock.calls).toEqual([[chatId, instants[2]]]));
+    savePosition.mockRestore();
   });
 
   it('shows none for messages that arrive in a chat that was open offline', async () => {

@@ -6,7 +6,11 @@ import { saveReadPosition } from '../api/chatsApi';
 import { countUnreadMessages } from '../api/messagesApi';
 import { useChatListStore } from '../store/chatListStore';
 
+/** The positions of one chat within this interval share one write. */
+const SAVE_DELAY_MS = 300;
+
 const countingChatIds = new Set<string>();
+let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Runs one count query at a time for a chat, until the stored result is current. */
 async function refreshUnreadCount(chatId: string): Promise<void> {
@@ -43,10 +47,13 @@ export function markChatRead(chatId: string, readAt: number): void {
   if (readAt <= Math.max(savedReadAt, localReadAtByChatId[chatId] ?? 0)) return;
 
   useChatListStore.setState({ localReadAtByChatId: { ...localReadAtByChatId, [chatId]: readAt } });
-  saveReadPosition(chatId, readAt).catch(reportError);
+  saveTimer ??= setTimeout(() => {
+    saveTimer = undefined;
+    saveLocalReadPositions();
+  }, SAVE_DELAY_MS);
 }
 
-/** Saves the positions of the chats that were read offline. */
+/** Saves each position that is ahead of the server's. */
 export function saveLocalReadPositions(): void {
   const { membershipsByChatId, localReadAtByChatId } = useChatListStore.getState();
   for (const { chatId, lastReadAt } of Object.values(membershipsByChatId)) {
