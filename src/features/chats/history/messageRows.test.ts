@@ -44,6 +44,25 @@ describe('createMessageRows', () => {
     expect(rows.map((row) => row.hasDateSeparator)).toEqual([true, false, true]);
   });
 
+  it('separates two messages that midnight divides', () => {
+    const midnightOffsetMs = 12 * millisecondsInHour;
+
+    const rows = createRows({
+      messages: [createMessageAt(midnightOffsetMs - 0.5), createMessageAt(midnightOffsetMs)],
+    });
+
+    expect(rows[1]).toMatchObject({ hasDateSeparator: true, isFirstInSeries: true });
+  });
+
+  it('keeps the object of a row that a new message does not change', () => {
+    const messages = [createMessageAt(0), createMessageAt(1)];
+    const [expectedRow] = createRows({ messages });
+
+    const [row] = createRows({ messages: [...messages, createMessageAt(2)] });
+
+    expect(row).toBe(expectedRow);
+  });
+
   it("joins one sender's consecutive messages into a series", () => {
     expect(createRows({ messages: [createMessageAt(0), createMessageAt(1)] })).toMatchObject([
       { isFirstInSeries: true, isLastInSeries: false },

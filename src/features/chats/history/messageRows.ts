@@ -1,5 +1,6 @@
+import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Message } from '@domain/messages';
 
@@ -11,7 +12,7 @@ const SERIES_MAX_GAP_MS = 10 * millisecondsInMinute;
 
 export type MessageStatus = QueueEntry['status'] | 'read';
 
-/** Apart from the two messages, every field is a primitive, so that a memoized row compares them by value. */
+/** Apart from the two messages, every field is a primitive, so that rows compare shallowly. */
 export interface MessageRowData {
   message: Message;
   /** The original of a reply, when it is in the loaded range. */
@@ -37,6 +38,28 @@ export function isUnsent(status: MessageStatus | undefined): boolean {
   return status === 'pending' || status === 'failed';
 }
 
+const rowsByMessage = new WeakMap<Message, MessageRowData>();
+
+/** Returns the message's previous row if it is equal: FlashList compares its items by identity. */
+function reuseRow(row: MessageRowData): MessageRowData {
+  const previousRow = rowsByMessage.get(row.message);
+  const keys = Object.keys(row) as (keyof MessageRowData)[];
+  if (previousRow && keys.every((key) => previousRow[key] === row[key])) return previousRow;
+  rowsByMessage.set(row.message, row);
+  return row;
+}
+
+/** Returns whether each instant is on another day than the previous one. Only a change of day constructs a `Date`. */
+function findDayChanges(instants: number[]): boolean[] {
+  let day = { start: Infinity, end: Infinity };
+  return instants.map((instant) => {
+    if (instant >= day.start && instant < day.end) return false;
+    const start = startOfDay(instant);
+    day = { start: start.getTime(), end: addDays(start, 1).getTime() };
+    return true;
+  });
+}
+
 /** Returns the rows of the stored messages, followed by those of the queued ones. */
 export function createMessageRows({
   messages,
@@ -53,16 +76,6 @@ export function createMessageRows({
     return createdAt <= othersReadAt ? 'read' : 'sent';
   }
 
-  function areInOneSeries(earlier: Message | undefined, later: Message | undefined): boolean {
-    if (!earlier || !later || earlier.event || later.event) return false;
-    return (
-      earlier.senderId === later.senderId &&
-      later.id !== firstUnreadId &&
-      later.createdAt - earlier.createdAt <= SERIES_MAX_GAP_MS &&
-      isSameDay(earlier.createdAt, later.createdAt)
-    );
-  }
-
   const entries = [
     ...messages.map((message) => ({
       message,
@@ -72,17 +85,30 @@ export function createMessageRows({
     ...queueEntries.filter(({ message }) => !messagesById.has(message.id)),
   ];
 
-  return entries.map(({ message, status, storedFilePath }, index) => {
-    const previous = entries[index - 1]?.message;
-    return {
+  const dayChanges = findDayChanges(entries.map(({ message }) => message.createdAt));
+
+  function continuesSeries(index: number): boolean {
+    const earlier = entries[index - 1]?.message;
+    const later = entries[index]?.message;
+    if (!earlier || !later || earlier.event || later.event) return false;
+    return (
+      earlier.senderId === later.senderId &&
+      later.id !== firstUnreadId &&
+      later.createdAt - earlier.createdAt <= SERIES_MAX_GAP_MS &&
+      !dayChanges[index]
+    );
+  }
+
+  return entries.map(({ message, status, storedFilePath }, index) =>
+    reuseRow({
       message,
       status,
       storedFilePath,
       loadedOriginal: message.replyToId ? messagesById.get(message.replyToId) : undefined,
-      hasDateSeparator: previous ? !isSameDay(previous.createdAt, message.createdAt) : !hasOlder,
+      hasDateSeparator: index === 0 ? !hasOlder : !!dayChanges[index],
       hasUnreadSeparator: message.id === firstUnreadId,
-      isFirstInSeries: !areInOneSeries(previous, message),
-      isLastInSeries: !areInOneSeries(message, entries[index + 1]?.message),
-    };
-  });
+      isFirstInSeries: !continuesSeries(index),
+      isLastInSeries: !continuesSeries(index + 1),
+    }),
+  );
 }
