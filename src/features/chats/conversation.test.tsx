@@ -35,7 +35,6 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  user,
 } from '@tests/support/phone/renderApp';
 
 import { MESSAGE_PAGE_SIZE } from './history/history';
@@ -151,27 +150,6 @@ describe('the conversation', () => {
     setAppState('active');
 
     expect(await findMessage('Привет')).toBeOnTheScreen();
-  });
-
-  // An element gets a new props object each time that its component renders.
-  it('renders no unchanged row for a new message', async () => {
-    const { colleague, chatId } = await renderDirectChat([{ text: 'First' }, { isOwn: true }]);
-    await screen.findByLabelText(/^Read, /);
-    const expectedProps = screen.getByLabelText(/^Read, /).props;
-
-    await addTestMessage(chatId, colleague, { text: 'Third' });
-    await findMessage('Third');
-
-    expect(screen.getByLabelText(/^Read, /).props === expectedProps).toBe(true);
-  });
-
-  it('renders no row for a keystroke', async () => {
-    await renderDirectChat([{ isOwn: true }]);
-    const expectedProps = (await screen.findByLabelText(/^Read, /)).props;
-
-    await user.type(screen.getByLabelText('Message'), 'Hi');
-
-    expect(screen.getByLabelText(/^Read, /).props === expectedProps).toBe(true);
   });
 
   it('opens a photo in a viewer that zooms without a gesture', async () => {

@@ -6,39 +6,22 @@ import { useCurrentEmployee, usePrivateProfile } from '@/shared/session';
 import type { Chat } from '@domain/chats';
 
 import { useChatSyncState } from './useChatSync';
-import { type ChatFilter, createLocalDirectChat, getPeerId, sortChats } from '../list/chatList';
+import { type ChatFilter, getPeerId, sortChats } from '../list/chatList';
+import { useLocalDirectChats } from '../list/localChats';
 import { getUnreadCount } from '../list/unreadCounts';
 import { useQueueStore } from '../queue/messageQueue';
-import { useChatListStore } from '../store/chatListStore';
-import { useDraftStore } from '../store/draftStore';
-
-function getPeerIds(items: { peerId: string | null }[]): string[] {
-  return items.flatMap(({ peerId }) => peerId ?? []);
-}
-
-/** Returns a local version of each direct chat that has a draft or a queued message. */
-export function useLocalDirectChats(): Chat[] {
-  const userId = useCurrentEmployee().id;
-  const draftPeerIds = useDraftStore(
-    useShallow((state) => getPeerIds(Object.values(state.draftsByChatId))),
-  );
-  const queuePeerIds = useQueueStore(useShallow((state) => getPeerIds(state.entries)));
-  return useMemo(() => {
-    const peerIds = new Set([...draftPeerIds, ...queuePeerIds]);
-    return [...peerIds].map((peerId) => createLocalDirectChat(userId, peerId));
-  }, [userId, draftPeerIds, queuePeerIds]);
-}
+import { type ChatListState, useChatListStore } from '../store/chatListStore';
 
 export function useChatList(filter: ChatFilter, queryText: string) {
   const userId = useCurrentEmployee().id;
   const sync = useChatSyncState();
-  const listState = useChatListStore();
+  const syncedAt = useChatListStore((state) => state.syncedAt);
   const localChats = useLocalDirectChats();
   const pinnedIds = usePrivateProfile()?.pinnedChatIds;
   const queuedIds = useQueueStore(useShallow(({ entries }) => entries.map(({ chatId }) => chatId)));
   const findContact = useContactLookup();
 
-  const chats = useMemo(() => {
+  function selectChats(listState: ChatListState): Chat[] {
     const { chatsById } = listState;
     const query = parseQuery(queryText);
 
@@ -62,8 +45,11 @@ export function useChatList(filter: ChatFilter, queryText: string) {
     ];
     const matchingChats = allChats.filter(hasContent).filter(matchesFilter).filter(matchesTitle);
     return sortChats(matchingChats, pinnedIds ?? [], queuedIds);
-  }, [listState, localChats, pinnedIds, queuedIds, filter, queryText, findContact, userId]);
+  }
 
-  const { syncedAt } = listState;
-  return { ...sync, syncedAt, data: syncedAt || chats.length > 0 ? chats : undefined };
+  const chats = useChatListStore(useShallow(selectChats));
+  return useMemo(
+    () => ({ ...sync, syncedAt, data: syncedAt || chats.length > 0 ? chats : undefined }),
+    [sync, syncedAt, chats],
+  );
 }

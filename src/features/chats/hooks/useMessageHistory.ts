@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useSubscription } from '@/shared/data';
@@ -22,7 +22,7 @@ export function useMessageHistory(chatId: string) {
     createHistoryStore(chatId),
   );
   const isMember = useIsChatMember(chatId);
-  const { error, refresh } = useSubscription(
+  const subscription = useSubscription(
     useCallback(
       (observer: Observer<true>) => (isMember ? syncHistory(observer) : () => undefined),
       [isMember, syncHistory],
@@ -35,19 +35,36 @@ export function useMessageHistory(chatId: string) {
   );
   const hasLastMessage = useChatListStore((state) => !!state.chatsById[chatId]?.lastMessage);
   const { messages, hasOlder } = page ?? EMPTY_PAGE;
+  const isLoading = !page && hasLastMessage;
+  const { refresh } = subscription;
+  const error = isMember ? subscription.error : undefined;
+  const pageCursor = history?.hasOlder ? history.messages[0] : undefined;
 
-  return {
-    messages,
-    hasOlder,
-    firstUnreadId,
-    isLoading: !page && hasLastMessage,
-    error: isMember ? error : undefined,
-    refresh,
-    /** The argument of `loadPageBefore`. Undefined while the cache is shown, and at the chat's start. */
-    pageCursor: history?.hasOlder ? history.messages[0] : undefined,
-    loadPageBefore,
-    loadBackTo,
-  };
+  return useMemo(
+    () => ({
+      messages,
+      hasOlder,
+      firstUnreadId,
+      isLoading,
+      error,
+      refresh,
+      /** The argument of `loadPageBefore`. Undefined while the cache is shown, and at the chat's start. */
+      pageCursor,
+      loadPageBefore,
+      loadBackTo,
+    }),
+    [
+      messages,
+      hasOlder,
+      firstUnreadId,
+      isLoading,
+      error,
+      refresh,
+      pageCursor,
+      loadPageBefore,
+      loadBackTo,
+    ],
+  );
 }
 
 export type MessageHistory = ReturnType<typeof useMessageHistory>;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { reportError } from '@/shared/errors';
 import { useCurrentEmployee } from '@/shared/session';
@@ -29,7 +29,8 @@ export function useMessageRows(
   { messages, hasOlder, firstUnreadId }: MessageHistory,
 ): MessageRowData[] {
   const userId = useCurrentEmployee().id;
-  const queueEntries = useQueueEntries(chatId);
+  // Deferred, so that a new entry's request starts before its row renders.
+  const queueEntries = useDeferredValue(useQueueEntries(chatId));
   const othersReadAt = useOthersReadAt(chatId, userId);
   return useMemo(
     () =>

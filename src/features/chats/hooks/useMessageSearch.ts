@@ -9,10 +9,12 @@ import type { MessageHistory } from './useMessageHistory';
 /** Firestore has no text search, so the device loads and scans this many of the newest messages. */
 export const SEARCH_MAX_DEPTH = 1000;
 const SEARCH_PAGE_SIZE = 240;
+/** One array, so that a new message does not change the list's `renderItem`. */
+const NO_MATCH_IDS: string[] = [];
 
 /** Newest first. */
 function findMatchIds(messages: Message[], query: SearchQuery): string[] {
-  if (query.length === 0) return [];
+  if (query.length === 0) return NO_MATCH_IDS;
   return messages
     .slice(-SEARCH_MAX_DEPTH)
     .filter(({ text, attachment }) =>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { spacing } from '@/shared/theme';
 import { IconButton, Text } from '@/shared/ui';
 import type { Chat } from '@domain/chats';
 import { countCodePoints } from '@domain/fields';
-import { MESSAGE_MAX_LENGTH } from '@domain/messages';
+import { type Message, MESSAGE_MAX_LENGTH } from '@domain/messages';
 
 import { AttachButton } from './AttachButton';
 import { ComposerInput } from './ComposerInput';
@@ -16,7 +16,6 @@ import { DraftStrips } from './DraftStrips';
 import { MentionSuggestions } from './MentionSuggestions';
 import { completeMention, findTypedMention } from '../../composer/mentions';
 import { isSubmittable, submitDraft } from '../../composer/submitDraft';
-import type { MessageRowData } from '../../history/messageRows';
 import { setDraftText, useDraft } from '../../store/draftStore';
 
 const COUNTER_MIN_LENGTH = MESSAGE_MAX_LENGTH * 0.9;
@@ -52,7 +51,13 @@ function useFocusOnChange(targetMessageId: string | null) {
   return inputRef;
 }
 
-export function Composer({ chat, rows }: { chat: Chat; rows: MessageRowData[] }) {
+interface ComposerProps {
+  chat: Chat;
+  /** The message that the draft replies to, when it is in the loaded range. */
+  loadedOriginal: Message | undefined;
+}
+
+export const Composer = memo(function Composer({ chat, loadedOriginal }: ComposerProps) {
   const { t } = useTranslation();
   const draft = useDraft(chat.id);
   const { edit, file, replyToId } = draft;
@@ -79,7 +84,7 @@ export function Composer({ chat, rows }: { chat: Chat; rows: MessageRowData[] })
           onSelect={insertMention}
         />
       )}
-      <DraftStrips chat={chat} draft={draft} rows={rows} />
+      <DraftStrips chat={chat} draft={draft} loadedOriginal={loadedOriginal} />
       <LengthCounter text={text} />
       <View style={styles.controls}>
         <AttachButton chat={chat} isDisabled={edit !== null} />
@@ -103,7 +108,7 @@ export function Composer({ chat, rows }: { chat: Chat; rows: MessageRowData[] })
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   composer: { flexShrink: 1 },

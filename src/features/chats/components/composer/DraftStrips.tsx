@@ -6,9 +6,9 @@ import { formatFileSize } from '@/shared/files';
 import { radius, size, spacing } from '@/shared/theme';
 import { Icon, IconButton } from '@/shared/ui';
 import type { Chat } from '@domain/chats';
+import type { Message } from '@domain/messages';
 
 import type { PickedFile } from '../../composer/attachments';
-import type { MessageRowData } from '../../history/messageRows';
 import { useMessage } from '../../hooks/useMessage';
 import { type Draft, setDraftFile, updateDraft } from '../../store/draftStore';
 import { MessageQuote, Quote } from '../message/Quote';
@@ -32,16 +32,15 @@ function Strip({ leading, cancelLabel, onCancel, children }: StripProps) {
 
 function ReplyStrip({
   chat,
-  rows,
+  loadedOriginal,
   replyToId,
 }: {
   chat: Chat;
-  rows: MessageRowData[];
+  loadedOriginal: Message | undefined;
   replyToId: string;
 }) {
   const { t } = useTranslation();
-  const loadedMessage = rows.find((row) => row.message.id === replyToId)?.message;
-  const original = useMessage(chat.id, replyToId, loadedMessage);
+  const original = useMessage(chat.id, replyToId, loadedOriginal);
   return (
     <Strip
       leading={<Icon name="arrow-undo" color="link" />}
@@ -82,11 +81,15 @@ function FileStrip({
 interface DraftStripsProps {
   chat: Chat;
   draft: Draft;
-  rows: MessageRowData[];
+  loadedOriginal: Message | undefined;
 }
 
 /** Shows what the text belongs to: an edit, or a reply and an attachment. */
-export function DraftStrips({ chat, draft: { edit, replyToId, file }, rows }: DraftStripsProps) {
+export function DraftStrips({
+  chat,
+  draft: { edit, replyToId, file },
+  loadedOriginal,
+}: DraftStripsProps) {
   const { t } = useTranslation();
   if (edit) {
     return (
@@ -101,7 +104,9 @@ export function DraftStrips({ chat, draft: { edit, replyToId, file }, rows }: Dr
   }
   return (
     <>
-      {replyToId !== null && <ReplyStrip chat={chat} rows={rows} replyToId={replyToId} />}
+      {replyToId !== null && (
+        <ReplyStrip chat={chat} loadedOriginal={loadedOriginal} replyToId={replyToId} />
+      )}
       {file && <FileStrip chat={chat} file={file} />}
     </>
   );

@@ -37,7 +37,6 @@ export function MentionSuggestions({ memberIds, queryText, onSelect }: MentionSu
       {suggestions.map((contact) => (
         <Touchable
           key={contact.id}
-
           feedback="highlight"
           style={styles.row}
           onPress={() => onSelect(contact.fullName)}

@@ -1,7 +1,3 @@
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-
-import { createStyles } from '@/shared/theme';
-import { useBottomInset } from '@/shared/ui';
 import type { Chat } from '@domain/chats';
 
 import { ConversationBody } from './ConversationBody';
@@ -16,8 +12,6 @@ import { useReactions } from '../../hooks/useReactions';
 import { MessageOverlay } from '../overlays/MessageOverlay';
 
 export function Conversation({ chat }: { chat: Chat }) {
-  const styles = useStyles();
-  const bottomInset = useBottomInset();
   const history = useMessageHistory(chat.id);
   const search = useMessageSearch(history);
   const { rows, toggleReaction } = useReactions(chat.id, useMessageRows(chat.id, history));
@@ -30,20 +24,21 @@ export function Conversation({ chat }: { chat: Chat }) {
 
   return (
     <MessageActionsContext value={actions}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
-        style={styles.screen}
-      >
-        <ConversationHeader chat={chat} search={search} />
-        <ConversationBody rows={rows} history={history} search={search} quoteTarget={quoteTarget} />
-        <ConversationFooter chat={chat} rows={rows} search={search} />
-      </KeyboardAvoidingView>
+      <ConversationHeader
+        chat={chat}
+        queryText={search.queryText}
+        onQueryChange={search.setQueryText}
+      />
+      <ConversationBody
+        rows={rows}
+        history={history}
+        query={search.query}
+        matchIds={search.matchIds}
+        matchTarget={search.scrollTarget}
+        quoteTarget={quoteTarget}
+      />
+      <ConversationFooter chat={chat} rows={rows} search={search} />
       {overlay && <MessageOverlay {...overlay} chat={chat} rows={rows} onClose={closeOverlay} />}
     </MessageActionsContext>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  screen: { flex: 1, backgroundColor: colors.chatBackground },
-}));

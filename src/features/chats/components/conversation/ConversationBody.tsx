@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,7 +9,7 @@ import { MessageList, type MessageListProps } from './MessageList';
 import { MessagesSkeleton } from './MessagesSkeleton';
 
 /** The messages, or their loading, empty, offline or error state. */
-export function ConversationBody(props: MessageListProps) {
+export const ConversationBody = memo(function ConversationBody(props: MessageListProps) {
   const { t } = useTranslation();
   const { isLoading, error, refresh, firstUnreadId } = props.history;
 
@@ -48,6 +49,6 @@ export function ConversationBody(props: MessageListProps) {
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({ banner: { borderRadius: 0 }, state: { flexGrow: 1 } });

@@ -9,6 +9,7 @@ import { SearchBar } from './SearchBar';
 import type { MessageRowData } from '../../history/messageRows';
 import { useMessageActions } from '../../hooks/useMessageActions';
 import type { MessageSearch } from '../../hooks/useMessageSearch';
+import { useDraftStore } from '../../store/draftStore';
 import { Composer } from '../composer/Composer';
 
 interface ConversationFooterProps {
@@ -22,10 +23,12 @@ export function ConversationFooter({ chat, rows, search }: ConversationFooterPro
   const styles = useStyles();
   const paddingBottom = useBottomInset();
   const { isReadOnly } = useMessageActions();
+  const replyToId = useDraftStore((state) => state.draftsByChatId[chat.id]?.replyToId);
+  const loadedOriginal = rows.find((row) => row.message.id === replyToId)?.message;
 
   function renderContent() {
     if (search.queryText !== undefined) return <SearchBar search={search} />;
-    if (!isReadOnly) return <Composer chat={chat} rows={rows} />;
+    if (!isReadOnly) return <Composer chat={chat} loadedOriginal={loadedOriginal} />;
     return (
       <Text variant="meta" color="muted" align="center" style={styles.notice}>
         {t('chats.conversation.peerDeactivated')}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +8,22 @@ import { Avatar, Header, IconButton, SearchField, Text, Touchable } from '@/shar
 import type { Chat } from '@domain/chats';
 
 import { useChatIdentity } from '../../hooks/useChatIdentity';
-import type { MessageSearch } from '../../hooks/useMessageSearch';
 
-export function ConversationHeader({ chat, search }: { chat: Chat; search: MessageSearch }) {
+interface ConversationHeaderProps {
+  chat: Chat;
+  /** Undefined while the search is closed. */
+  queryText: string | undefined;
+  onQueryChange: (queryText: string | undefined) => void;
+}
+
+export const ConversationHeader = memo(function ConversationHeader({
+  chat,
+  queryText,
+  onQueryChange,
+}: ConversationHeaderProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { title, peer, avatarProps } = useChatIdentity(chat);
-  const { queryText, setQueryText } = search;
   const isSearchOpen = queryText !== undefined;
 
   function getSubtitle() {
@@ -45,7 +55,7 @@ export function ConversationHeader({ chat, search }: { chat: Chat; search: Messa
         <IconButton
           icon={isSearchOpen ? 'close' : 'search'}
           label={isSearchOpen ? t('chats.search.close') : t('chats.search.open')}
-          onPress={() => setQueryText(isSearchOpen ? undefined : '')}
+          onPress={() => onQueryChange(isSearchOpen ? undefined : '')}
         />
       }
     >
@@ -54,12 +64,12 @@ export function ConversationHeader({ chat, search }: { chat: Chat; search: Messa
           value={queryText}
           placeholder={t('chats.search.open')}
           autoFocus
-          onChange={setQueryText}
+          onChange={onQueryChange}
         />
       )}
     </Header>
   );
-}
+});
 
 const styles = StyleSheet.create({
   identity: {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -19,10 +19,10 @@ import { MessageRow } from '../message/MessageRow';
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-export interface MessageListProps {
+export interface MessageListProps extends Pick<MessageSearch, 'query' | 'matchIds'> {
   rows: MessageRowData[];
   history: MessageHistory;
-  search: MessageSearch;
+  matchTarget: ScrollTarget | undefined;
   quoteTarget: ScrollTarget | undefined;
 }
 
@@ -56,7 +56,15 @@ function OlderPagesHeader({ isLoading, loadPage }: ReturnType<typeof useOlderPag
   );
 }
 
-export function MessageList({ rows, history, search, quoteTarget }: MessageListProps) {
+/** Not memoized: React 19.2 never updates the `useEffectEvent` callbacks of a `memo` component. */
+export function MessageList({
+  rows,
+  history,
+  query,
+  matchIds,
+  matchTarget,
+  quoteTarget,
+}: MessageListProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
   const [initialScrollIndex] = useState(() => findUnreadIndex(rows));
@@ -65,9 +73,20 @@ export function MessageList({ rows, history, search, quoteTarget }: MessageListP
     rows,
   );
   useScrollToTarget(listRef, rows, quoteTarget);
-  useScrollToTarget(listRef, rows, search.scrollTarget);
-  const highlightedId = (quoteTarget ?? search.scrollTarget)?.messageId;
+  useScrollToTarget(listRef, rows, matchTarget);
+  const highlightedId = (quoteTarget ?? matchTarget)?.messageId;
   const olderPages = useOlderPages(history);
+
+  const renderRow = useCallback(
+    ({ item }: { item: MessageRowData }) => (
+      <MessageRow
+        {...item}
+        isHighlighted={item.message.id === highlightedId}
+        query={matchIds.includes(item.message.id) ? query : undefined}
+      />
+    ),
+    [highlightedId, matchIds, query],
+  );
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
@@ -78,13 +97,7 @@ export function MessageList({ rows, history, search, quoteTarget }: MessageListP
         data={rows}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            isHighlighted={item.message.id === highlightedId}
-            query={search.matchIds.includes(item.message.id) ? search.query : undefined}
-          />
-        )}
+        renderItem={renderRow}
         initialScrollIndex={initialScrollIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { SearchQuery } from '@/features/contacts';
@@ -34,10 +35,10 @@ export function MessageBubble({
   const hasReactions = Object.keys(message.reactions).length > 0;
   const hasHeading = !!senderName || !!replyToId;
 
-  function openMenu() {
+  const openMenu = useCallback(() => {
     playHaptic();
     openOverlay({ kind: 'menu', messageId });
-  }
+  }, [openOverlay, messageId]);
 
   // The bubble is not one accessibility element, so a screen reader reaches its links and buttons.
   return (

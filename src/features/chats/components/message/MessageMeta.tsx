@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +18,11 @@ interface MessageMetaProps {
 }
 
 /** The time and the status. It opens the menu, which gives a screen reader what the long press and the swipe do. */
-export function MessageMeta({ message, status, onPress }: MessageMetaProps) {
+export const MessageMeta = memo(function MessageMeta({
+  message,
+  status,
+  onPress,
+}: MessageMetaProps) {
   const { t } = useTranslation();
   const sender = useContact(message.senderId);
   const time = useDateFormat().formatTime(message.createdAt);
@@ -39,7 +44,7 @@ export function MessageMeta({ message, status, onPress }: MessageMetaProps) {
       {status && !message.deleted && <StatusIcon status={status} size={14} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   meta: {

@@ -47,8 +47,23 @@ function BubbleLine({ isHighlighted, ...row }: MessageRowProps) {
   );
 }
 
-export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+function RetryHint({ messageId }: { messageId: string }) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      hitSlop={spacing.md}
+      style={styles.retry}
+      onPress={() => messageQueue.retryMessage(messageId)}
+    >
+      <Text variant="meta" color="red" align="right">
+        {t('chats.message.retryHint')}
+      </Text>
+    </Touchable>
+  );
+}
+
+export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const styles = useStyles();
   const { message, status, hasDateSeparator, hasUnreadSeparator } = props;
 
@@ -57,17 +72,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       {hasDateSeparator && <DateSeparator instant={message.createdAt} />}
       {hasUnreadSeparator && <UnreadSeparator />}
       {message.event ? <GroupEventText message={message} /> : <BubbleLine {...props} />}
-      {status === 'failed' && (
-        <Touchable
-          hitSlop={spacing.md}
-          style={styles.retry}
-          onPress={() => messageQueue.retryMessage(message.id)}
-        >
-          <Text variant="meta" color="red" align="right">
-            {t('chats.message.retryHint')}
-          </Text>
-        </Touchable>
-      )}
+      {status === 'failed' && <RetryHint messageId={message.id} />}
     </View>
   );
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,19 +23,27 @@ function TextWithMentions({ message: { text, mentionIds } }: { message: Message 
   );
 }
 
-/** With a `query`, it marks the matches instead of the links and mentions. */
-export function MessageText({ message, query }: { message: Message; query?: SearchQuery }) {
+function DeletionNotice() {
   const { t } = useTranslation();
-  if (message.deleted) {
-    return (
-      <View style={styles.deleted}>
-        <Icon name="ban" size={15} />
-        <Text color="muted" style={styles.text}>
-          {t('chats.message.deleted')}
-        </Text>
-      </View>
-    );
-  }
+  return (
+    <View style={styles.deleted}>
+      <Icon name="ban" size={15} />
+      <Text color="muted" style={styles.text}>
+        {t('chats.message.deleted')}
+      </Text>
+    </View>
+  );
+}
+
+/** With a `query`, it marks the matches instead of the links and mentions. */
+export const MessageText = memo(function MessageText({
+  message,
+  query,
+}: {
+  message: Message;
+  query?: SearchQuery;
+}) {
+  if (message.deleted) return <DeletionNotice />;
   if (message.text === '') return null;
   return (
     <Text variant="reading" style={styles.text}>
@@ -45,7 +54,7 @@ export function MessageText({ message, query }: { message: Message; query?: Sear
       )}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%', lineHeight: 22 },
