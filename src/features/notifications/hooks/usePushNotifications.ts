@@ -18,9 +18,8 @@ export function usePushNotifications(getOpenChatId: () => string | undefined): v
   useQuietHoursTimeZoneSync();
 
   const handlePush = useEffectEvent((payload: PushPayload) => {
-    const isOnScreen =
-      useConnectionStore.getState().isForeground && payload.targetId === getOpenChatId();
-    if (!isOnScreen) getServices().notifications.showNotification(payload).catch(reportError);
+    if (payload.targetId === getOpenChatId()) return;
+    getServices().notifications.showNotification(payload).catch(reportError);
   });
 
   const handleTap = useEffectEvent((payload: PushPayload) => {
