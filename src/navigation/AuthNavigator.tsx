@@ -7,6 +7,7 @@ import {
   SignInScreen,
   VerifyCodeScreen,
 } from '@/features/auth';
+import { DeleteAccountScreen } from '@/features/profile';
 import type { AuthRoutes } from '@/shared/routes';
 import type { SessionStatus } from '@/shared/session';
 
@@ -24,9 +25,12 @@ export function AuthNavigator({ status }: { status: Exclude<SessionStatus, 'acti
       )}
       {status === 'setup' && <Stack.Screen name="AccountSetup" component={AccountSetupScreen} />}
       {status !== 'signedOut' && status !== 'setup' && (
-        <Stack.Screen name="AccountStatus">
-          {() => <AccountStatusScreen status={status} />}
-        </Stack.Screen>
+        <>
+          <Stack.Screen name="AccountStatus">
+            {(props) => <AccountStatusScreen {...props} status={status} />}
+          </Stack.Screen>
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </>
       )}
     </Stack.Navigator>
   );

@@ -13,6 +13,7 @@ export type AuthRoutes = {
   VerifyCode: { email: string; resendDelaySeconds: number };
   AccountSetup: undefined;
   AccountStatus: undefined;
+  DeleteAccount: undefined;
 };
 
 export type TabRoutes = {

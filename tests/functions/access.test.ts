@@ -22,12 +22,18 @@ async function findUnexpectedResults(
   return entries.filter((_entry, index) => codes[index] !== expectedCode).map(([name]) => name);
 }
 
-it('leaves only the sign-in functions open to unapproved callers', () => {
+it("leaves only the functions of an account's own lifecycle open to unapproved callers", () => {
   const names = ALL_CALLABLES.filter(([, { requiredRole }]) => requiredRole === null).map(
     ([name]) => name,
   );
 
-  expect(names).toEqual(['requestCode', 'verifyCode', 'completeRegistration', 'setPassword']);
+  expect(names).toEqual([
+    'requestCode',
+    'verifyCode',
+    'completeRegistration',
+    'setPassword',
+    'deleteAccount',
+  ]);
 });
 
 describe('every protected callable', () => {

@@ -2,7 +2,12 @@ import { deleteAccount } from '@functions/profile/deleteAccount';
 import { setPhoto } from '@functions/profile/setPhoto';
 import { auth, db, readCollection, readDocument, services } from '@tests/support/backend';
 import { callFunction, matchReason } from '@tests/support/callFunction';
-import { createTestEmployee, getTokenClaims, type TestEmployee } from '@tests/support/employees';
+import {
+  createTestEmployee,
+  getTokenClaims,
+  type TestEmployee,
+  updateEmployee,
+} from '@tests/support/employees';
 
 import { seedFile } from '../../dev/seed/files';
 
@@ -83,6 +88,41 @@ describe('deleteAccount', () => {
 
     await expect(auth.getUser(employee.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
   });
+
+  it.each([{ declined: false }, { declined: true }])(
+    'erases an unapproved account with %j',
+    async (fields) => {
+      const employee = await createTestEmployee({ approved: false, ...fields });
+
+      await callFunction(deleteAccount, employee, null);
+
+      expect(await readDocument(`employees/${employee.id}`)).toMatchObject({
+        fullName: '',
+        approved: true,
+        declined: false,
+        deactivated: true,
+        deleted: true,
+      });
+    },
+  );
+
+  it('rejects a signed-out caller', async () => {
+    await expect(callFunction(deleteAccount, null, null)).rejects.toMatchObject({
+      code: 'unauthenticated',
+    });
+  });
+
+  it.each([{ deactivated: true }, { tokensValidAfter: 4e9 }])(
+    'rejects a token once the document has %j',
+    async (fields) => {
+      const employee = await createTestEmployee();
+      await updateEmployee(employee, fields);
+
+      await expect(callFunction(deleteAccount, employee, null)).rejects.toMatchObject({
+        code: 'permission-denied',
+      });
+    },
+  );
 
   it('rejects the last admin', async () => {
     await expect(

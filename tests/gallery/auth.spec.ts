@@ -41,6 +41,12 @@ test('pending account', async ({ signInAs, captureScreen }) => {
   await captureScreen('auth-pending');
 });
 
+test('deletion of a pending account @state', async ({ page, texts, signInAs, captureScreen }) => {
+  await signInAs('pending');
+  await getButton(page, texts.profile.deleteAccount.title).click();
+  await captureScreen('auth-pending-delete');
+});
+
 test('declined account @state', async ({ page, captureScreen }) => {
   await signIn(page, await createTestEmployee({ approved: false, declined: true }));
   await captureScreen('auth-declined');

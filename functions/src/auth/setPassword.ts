@@ -1,12 +1,10 @@
 import { getUnixTime } from 'date-fns/getUnixTime';
 
-import { accessClaimsSchema, isTokenRevoked } from '@domain/access';
 import { type PasswordSetResult, setPasswordSchema } from '@domain/accounts';
 
-import { assertRecentSignIn, requireToken } from '../shared/authorization';
+import { authorizeAccountOwner } from '../shared/authorization';
 import { definePublicCallable } from '../shared/callable';
-import { findEmployee, getEmployeeRef } from '../shared/employees';
-import { createPermissionError } from '../shared/errors';
+import { getEmployeeRef } from '../shared/employees';
 
 /**
  * Replaces the password and ends every existing sign-in. The caller has signed in recently, with a
@@ -14,20 +12,8 @@ import { createPermissionError } from '../shared/errors';
  */
 export const setPassword = definePublicCallable(
   setPasswordSchema,
-  async ({ db, auth, token: optionalToken }, { password }): Promise<PasswordSetResult> => {
-    const token = requireToken(optionalToken);
-    const employee = await findEmployee(db, token.uid);
-    if (
-      !employee ||
-      employee.deactivated ||
-      isTokenRevoked(accessClaimsSchema.parse(token), employee)
-    ) {
-      throw createPermissionError(
-        'The caller is unregistered or deactivated, or the token is revoked',
-      );
-    }
-    assertRecentSignIn(token);
-
+  async ({ db, auth, token }, { password }): Promise<PasswordSetResult> => {
+    const employee = await authorizeAccountOwner(db, token);
     const tokensValidAfter = getUnixTime(Date.now());
     await auth.updateUser(employee.id, { password });
     await getEmployeeRef(db, employee.id).update({ tokensValidAfter });

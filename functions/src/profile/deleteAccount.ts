@@ -6,8 +6,8 @@ import { getAccountRef } from '../auth';
 import { leaveAllGroups } from '../chats';
 import { deleteFile } from '../files';
 import { deleteDeviceTokens, getInboxNotificationRef } from '../notifications';
-import { assertRecentSignIn } from '../shared/authorization';
-import { defineCallable } from '../shared/callable';
+import { authorizeAccountOwner } from '../shared/authorization';
+import { definePublicCallable } from '../shared/callable';
 import { getEmployeeRef } from '../shared/employees';
 
 /** The document stays, so that every device's directory sync removes the person. */
@@ -20,6 +20,9 @@ const TOMBSTONE_FIELDS = {
   phone: null,
   photoUrl: null,
   roles: [],
+  // This also takes an unapproved account out of the admins' lists of registrations.
+  approved: true,
+  declined: false,
   deactivated: true,
   deleted: true,
 };
@@ -49,30 +52,27 @@ async function deletePhotos(db: Firestore, employeeId: string): Promise<void> {
 }
 
 /** Erases the caller's personal data. HR requests, questions and sent messages stay, without a name. */
-export const deleteAccount = defineCallable(
-  { role: 'employee', schema: z.null() },
-  async (context) => {
-    const { db, auth, caller, token } = context;
-    assertRecentSignIn(token);
-    const employeeRef = getEmployeeRef(db, caller.id);
+export const deleteAccount = definePublicCallable(z.null(), async (context) => {
+  const { db, auth, token } = context;
+  const caller = await authorizeAccountOwner(db, token);
+  const employeeRef = getEmployeeRef(db, caller.id);
 
-    await db.runTransaction(async (transaction) => {
-      await assertNotLastAdmin(db, transaction, caller);
-      transaction.update(employeeRef, {
-        ...TOMBSTONE_FIELDS,
-        updatedAt: FieldValue.serverTimestamp(),
-      });
-      transaction.delete(getAccountRef(db, caller.email));
+  await db.runTransaction(async (transaction) => {
+    await assertNotLastAdmin(db, transaction, caller);
+    transaction.update(employeeRef, {
+      ...TOMBSTONE_FIELDS,
+      updatedAt: FieldValue.serverTimestamp(),
     });
+    transaction.delete(getAccountRef(db, caller.email));
+  });
 
-    await Promise.all([
-      auth.deleteUser(caller.id),
-      db.recursiveDelete(employeeRef.collection('private')),
-      db.recursiveDelete(employeeRef.collection('notifications')),
-      deleteDeviceTokens(db, caller.id),
-      deleteGreetings(db, caller.id),
-      deletePhotos(db, caller.id),
-      leaveAllGroups(context, caller.id),
-    ]);
-  },
-);
+  await Promise.all([
+    auth.deleteUser(caller.id),
+    db.recursiveDelete(employeeRef.collection('private')),
+    db.recursiveDelete(employeeRef.collection('notifications')),
+    deleteDeviceTokens(db, caller.id),
+    deleteGreetings(db, caller.id),
+    deletePhotos(db, caller.id),
+    leaveAllGroups(context, caller.id),
+  ]);
+});

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { accessClaimsSchema, hasRole } from '@domain/access';
+import { accessClaimsSchema, hasRole, isTokenRevoked } from '@domain/access';
 import type { Employee, Role } from '@domain/employees';
 
 import { findEmployee } from './employees';
@@ -19,7 +19,7 @@ export function requireToken(token: IdToken | undefined): IdToken {
   return token;
 }
 
-export function assertRecentSignIn(token: IdToken): void {
+function assertRecentSignIn(token: IdToken): void {
   if (Date.now() / 1000 - token.auth_time > RECENT_SIGN_IN_SECONDS) {
     throw createError(
       'failed-precondition',
@@ -39,5 +39,25 @@ export async function authorizeCaller(
   if (!employee || !hasRole(accessClaimsSchema.parse(token), employee, role)) {
     throw createPermissionError(`Caller lacks access: requiredRole=${role}`);
   }
+  return employee;
+}
+
+/** Returns the document of a caller who has just signed in and is not deactivated. Approval is not required. */
+export async function authorizeAccountOwner(
+  db: Firestore,
+  optionalToken: IdToken | undefined,
+): Promise<Employee> {
+  const token = requireToken(optionalToken);
+  const employee = await findEmployee(db, token.uid);
+  if (
+    !employee ||
+    employee.deactivated ||
+    isTokenRevoked(accessClaimsSchema.parse(token), employee)
+  ) {
+    throw createPermissionError(
+      'The caller is unregistered or deactivated, or the token is revoked',
+    );
+  }
+  assertRecentSignIn(token);
   return employee;
 }

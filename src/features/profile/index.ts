@@ -4,6 +4,7 @@ import { EditPhoneScreen } from './screens/EditPhoneScreen';
 import { SecurityScreen } from './screens/SecurityScreen';
 
 export { useLocaleSync } from './hooks/useLocaleSync';
+export { DeleteAccountScreen };
 export { ProfileScreen } from './screens/ProfileScreen';
 
 export const profileScreens = {

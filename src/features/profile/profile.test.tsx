@@ -138,6 +138,19 @@ describe('security', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     await expectEmployeeFields(employee, { deleted: true });
   });
+
+  it('deletes an account that awaits approval', async () => {
+    const employee = await createTestEmployee({ approved: false });
+    await renderApp(employee);
+    await pressButton('Delete account');
+
+    await fillField('Current password', employee.password);
+    await pressButton('Delete account');
+    await pressButton('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    await expectEmployeeFields(employee, { deleted: true });
+  });
 });
 
 describe('sign-out', () => {

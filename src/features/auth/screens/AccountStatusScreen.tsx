@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '@/shared/data';
+import type { AuthScreenProps } from '@/shared/routes';
 import { signOut, useCurrentEmployee } from '@/shared/session';
 import { spacing } from '@/shared/theme';
 import { Avatar, Button, EmptyState, ListRow, Logo, RowGroup, Text } from '@/shared/ui';
@@ -14,7 +15,11 @@ const ILLUSTRATIONS = {
   deactivated: { icon: 'lock-closed-outline', tint: 'red' },
 } as const;
 
-export function AccountStatusScreen({ status }: { status: keyof typeof ILLUSTRATIONS }) {
+interface AccountStatusScreenProps extends AuthScreenProps<'AccountStatus'> {
+  status: keyof typeof ILLUSTRATIONS;
+}
+
+export function AccountStatusScreen({ navigation, status }: AccountStatusScreenProps) {
   const { t } = useTranslation();
   const { id, fullName, email } = useCurrentEmployee();
   const signOutAction = useAction(signOut);
@@ -44,6 +49,13 @@ export function AccountStatusScreen({ status }: { status: keyof typeof ILLUSTRAT
         isLoading={signOutAction.isRunning}
         onPress={signOutAction.run}
       />
+      {status !== 'deactivated' && (
+        <Button
+          label={t('profile.deleteAccount.title')}
+          variant="text"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      )}
     </AuthLayout>
   );
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { useAction } from '@/shared/data';
 import { showToast } from '@/shared/feedback';
 import { FormContent, FormPasswordField, useAppForm } from '@/shared/forms';
+import { useCurrentEmployee } from '@/shared/session';
 import { Button, confirmAction, Header, IconBox, ListRow, RowGroup, Screen } from '@/shared/ui';
 import { currentPasswordSchema } from '@domain/accounts';
 
@@ -19,6 +20,9 @@ const CONSEQUENCES = [
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
+  const { approved } = useCurrentEmployee();
+  // An unapproved account has no requests or messages.
+  const consequences = CONSEQUENCES.filter(({ topic }) => approved || topic === 'erased');
   const form = useAppForm({
     schema: deleteAccountSchema,
     defaultValues: { password: '' },
@@ -53,7 +57,7 @@ export function DeleteAccountScreen() {
         }
       >
         <RowGroup>
-          {CONSEQUENCES.map(({ topic, ...icon }) => (
+          {consequences.map(({ topic, ...icon }) => (
             <ListRow
               key={topic}
               leading={<IconBox {...icon} />}
