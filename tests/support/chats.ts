@@ -77,7 +77,7 @@ export async function createDirectChat(
 /** Creates the group "Logistics" of three new employees. */
 export async function createTestGroup(options: TestChatOptions = {}) {
   const [admin, member, newestMember] = await Promise.all([
-    createTestEmployee({ fullName: 'Emma Clarke' }),
+    createTestEmployee(),
     createTestEmployee({ fullName: COLLEAGUE_NAME }),
     createTestEmployee({ fullName: 'Oliver Bennett' }),
   ]);

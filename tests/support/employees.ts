@@ -9,6 +9,8 @@ import { db, services } from './backend';
 import { getBirthDate } from '../../dev/seed/time';
 import { type EmployeeFields, writeEmployee } from '../../dev/seed/writeEmployee';
 
+export const EMPLOYEE_NAME = 'Emma Clarke';
+
 export type TestEmployee = Employee & { password: string };
 
 export function createTestEmail() {
@@ -24,7 +26,7 @@ export async function createTestEmployee({
   const employee = await writeEmployee(services, {
     id: randomUUID(),
     email: createTestEmail(),
-    fullName: 'Emma Clarke',
+    fullName: EMPLOYEE_NAME,
     position: 'Analyst',
     department: 'Logistics',
     birthDate: getBirthDate(100),

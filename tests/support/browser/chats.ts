@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton } from './app';
+import { getButton, openTab } from './app';
 import { pickFile } from './services';
 import { WAREHOUSE_PHOTO } from '../../../dev/seed/chatFiles';
 import { renderPng } from '../../../dev/seed/files';
@@ -58,4 +58,20 @@ export async function attachFile(...[page, label, file]: Parameters<typeof pickF
   await getButton(page, 'Attach').click();
   await pickFile(page, label, file);
   await expect(getButton(page, 'Remove the attachment')).toBeVisible();
+}
+
+export async function openChat(page: Page, title: string) {
+  await openTab(page, 'Chats');
+  await getChatRow(page, title).click();
+  await expect(getMessageList(page)).toBeVisible();
+  return page;
+}
+
+export function getTop(locator: Locator) {
+  return locator.evaluate((element) => element.getBoundingClientRect().top);
+}
+
+export async function chooseMenuAction(page: Page, messageText: string, label: string) {
+  await pressAndHold(getMessage(page, messageText));
+  await getButton(page, label).click();
 }

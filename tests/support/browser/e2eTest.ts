@@ -11,13 +11,16 @@ import { resetBackend, sentMails } from '../backend';
 import type { TestEmployee } from '../employees';
 import { signIn } from './app';
 
+/** Opens the app on another device, signed in as `employee`. */
+export type OpenApp = (employee: TestEmployee, options?: BrowserContextOptions) => Promise<Page>;
+
 interface TestFixtures {
-  /** Opens the app on another device, signed in as `employee`. */
-  openApp: (employee: TestEmployee, options?: BrowserContextOptions) => Promise<Page>;
+  openApp: OpenApp;
+  emptyCompany: void;
 }
 
 /** A test on the Functions emulator and real SMTP, starting from an empty company. */
-export const test = baseTest.extend<TestFixtures & { emptyCompany: void }, { smtpServer: void }>({
+export const test = baseTest.extend<TestFixtures, { smtpServer: void }>({
   smtpServer: [
     async ({}, runTests) => {
       const server = await startSmtpServer(PORTS.smtp, (mail) => sentMails.push(mail));
