@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,9 @@ import { Avatar, Card, Icon, Section, Text, useIsWide } from '@/shared/ui';
 import { useBirthdayContacts } from '../hooks/useBirthdayContacts';
 import { useSentGreetings } from '../hooks/useGreetings';
 import type { BirthdayContact } from '../store/upcomingBirthdaysStore';
+
+/** These fill the strip's width. The rest, about 25 at 10,000 employees, render after the app's first frame. */
+const INITIAL_CARD_COUNT = 4;
 
 const ACTION_APPEARANCE = {
   greet: { icon: 'gift', color: 'accent' },
@@ -49,6 +53,7 @@ function BirthdayCard({ contact, isGreeted }: { contact: BirthdayContact; isGree
 export function BirthdayStrip() {
   const { t } = useTranslation();
   const contacts = useBirthdayContacts();
+  const cardCount = useDeferredValue(contacts.length, INITIAL_CARD_COUNT);
   const sentGreetings = useSentGreetings();
   // On a phone the cards scroll to the screen's edge; on a tablet, to the column's.
   const overflowWidth = useIsWide() ? 0 : spacing.lg;
@@ -62,7 +67,7 @@ export function BirthdayStrip() {
         style={[styles.scroll, { marginHorizontal: -overflowWidth }]}
         contentContainerStyle={[styles.cards, { paddingHorizontal: overflowWidth }]}
       >
-        {contacts.map((contact) => (
+        {contacts.slice(0, cardCount).map((contact) => (
           <BirthdayCard
             key={contact.id}
             contact={contact}
