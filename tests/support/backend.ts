@@ -28,7 +28,12 @@ export const services: Services = {
   },
 };
 
-async function callFirestoreEmulator(method: string, path: string, body?: object) {
+async function callFirestoreEmulator(
+  method: string,
+  path: string,
+  body?: object,
+  retryCount = 3,
+): Promise<void> {
   const url = `http://${LOOPBACK_HOST}:${PORTS.firestore}/emulator/v1/projects/${projectId}${path}`;
   // The emulator closes idle sockets that Node would reuse.
   const response = await fetch(url, {
@@ -36,6 +41,9 @@ async function callFirestoreEmulator(method: string, path: string, body?: object
     headers: { Connection: 'close' },
     body: JSON.stringify(body),
   });
+  // 409 is a lock timeout: a trigger of the previous test can still be in a transaction.
+  if (response.status === 409 && retryCount > 0)
+    return callFirestoreEmulator(method, path, body, retryCount - 1);
   if (!response.ok) throw new Error(`${method} ${url} failed: ${await response.text()}`);
 }
 
