@@ -19,6 +19,8 @@ async function openConsole() {
 }
 
 async function openStoredPost(fields?: Partial<SavePostInput>) {
+  // A write must not race with the console's listener, which the emulator can then leave unanswered.
+  await screen.findByText('Nothing published');
   const postId = await createTestPost(fields);
   await pressButton(/New warehouse/);
   return postId;
