@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { reportError } from '@/shared/errors';
 import { useCurrentEmployee } from '@/shared/session';
@@ -8,6 +8,16 @@ import { type MessageHistory, useIsChatMember } from './useMessageHistory';
 import { subscribeToLatestReaders } from '../api/chatsApi';
 import { createMessageRows, type MessageRowData } from '../history/messageRows';
 import { useQueueEntries } from '../queue/messageQueue';
+
+/** Not `useDeferredValue`: FlashList mutates its state while rendering, so its render must not be interrupted. */
+function useValueInNextTask<T>(value: T): T {
+  const [delayedValue, setDelayedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDelayedValue(value));
+    return () => clearTimeout(timer);
+  }, [value]);
+  return delayedValue;
+}
 
 function useOthersReadAt(chatId: string, userId: string): number {
   const isMember = useIsChatMember(chatId);
@@ -29,8 +39,8 @@ export function useMessageRows(
   { messages, hasOlder, firstUnreadId }: MessageHistory,
 ): MessageRowData[] {
   const userId = useCurrentEmployee().id;
-  // Deferred, so that a new entry's request starts before its row renders.
-  const queueEntries = useDeferredValue(useQueueEntries(chatId));
+  // Delayed, so that a new entry's request starts before its row renders.
+  const queueEntries = useValueInNextTask(useQueueEntries(chatId));
   const othersReadAt = useOthersReadAt(chatId, userId);
   return useMemo(
     () =>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { ListResource } from '@/shared/data';
 
@@ -15,9 +15,8 @@ export function useContactSearch(
   const index = useContactIndex();
   const isComplete = useDirectoryStore((state) => state.isComplete);
   const syncState = useDirectorySyncState();
-  const deferredText = useDeferredValue(queryText);
 
-  const query = useMemo(() => parseQuery(deferredText), [deferredText]);
+  const query = useMemo(() => parseQuery(queryText), [queryText]);
   const contacts = useMemo(() => searchContacts(index, query), [index, query]);
   return { ...syncState, query, data: isComplete || contacts.length > 0 ? contacts : undefined };
 }
